@@ -1,0 +1,26 @@
+const PLATFORMS = ['ios', 'android'];
+const ES_MODULE_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@react-navigation',
+    'standard-navigation',
+    '@shopify/flash-list',
+    'uuid',
+    'marked',
+];
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: PLATFORMS.map((platform) => ({
+        preset: `jest-expo/${platform}`,
+        testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+        modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
+        setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+        transformIgnorePatterns: [
+            `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+            '/node_modules/@react-native/babel-preset/',
+        ],
+    })),
+};

@@ -1,0 +1,105 @@
+import type { ComponentType } from 'react';
+import type { CollectionChanges, Collections } from '../models/collections';
+
+export interface Repository {
+    /** Resolves with every collection that has been committed; a fresh install has none. */
+    loadCollections: () => Promise<Partial<Collections>>;
+    /** Replaces the given collections atomically. */
+    commitChanges: (changes: CollectionChanges) => Promise<void>;
+    deleteAllCollections: () => Promise<void>;
+}
+
+export type PaperSize = 'A4' | 'Letter';
+
+export interface PdfService {
+    getPaperSize: () => PaperSize;
+    /** Renders `html` to an exported file named `fileName` and resolves with its URI. */
+    createPdf: (html: string, fileName: string) => Promise<string>;
+}
+
+export type ExportMimeType = 'application/pdf' | 'application/json';
+
+export interface TextFileWriter {
+    uri: string;
+    appendText: (text: string) => Promise<void>;
+}
+
+export interface FileSharingService {
+    /** Creates an empty exported file, replacing any exported file named `fileName`. */
+    createTextFile: (fileName: string) => Promise<TextFileWriter>;
+    /** Opens the share sheet. Cancellation resolves in the same way as success. */
+    shareFile: (uri: string, mimeType: ExportMimeType) => Promise<void>;
+    deleteExportedFiles: () => Promise<void>;
+}
+
+export interface PickedDocument {
+    name: string;
+    sizeBytes: number;
+    readText: () => Promise<string>;
+}
+
+export interface DocumentPickerService {
+    /** Resolves with `null` on cancellation. */
+    pickDocument: () => Promise<PickedDocument | null>;
+}
+
+export interface PhotoPickerService {
+    /** Resolves with the temporary URI of the picked image, or `null` on cancellation. */
+    pickPhoto: () => Promise<string | null>;
+}
+
+export interface StoredPhoto {
+    fileName: string;
+    sizeBytes: number;
+}
+
+export interface PhotoStorageService {
+    /** Re-encodes the image at `sourceUri` as a JPEG without metadata and stores it. */
+    importPhoto: (sourceUri: string, fileName: string) => Promise<void>;
+    /** Returns a displayable URI, or `null` if the file is missing. */
+    resolvePhotoUri: (fileName: string) => string | null;
+    listPhotos: () => Promise<StoredPhoto[]>;
+    readPhotoBase64: (fileName: string) => Promise<string>;
+    /** Stores the whole file or nothing. An existing file named `fileName` is left unchanged. */
+    writePhotoBase64: (fileName: string, base64: string) => Promise<void>;
+    /** Resolves if the file is already missing. */
+    deletePhoto: (fileName: string) => Promise<void>;
+}
+
+export interface DatePickerProps {
+    /** Local calendar day, `yyyy-MM-dd`. */
+    value: string;
+    colorMode: 'dark' | 'light';
+    accentColor: string;
+    onSelect: (value: string) => void;
+    onDismiss: () => void;
+}
+
+export interface HapticsService {
+    playTick: () => void;
+    playSuccess: () => void;
+}
+
+export interface WakeLockService {
+    /** Keeps the display on until the returned function is called. */
+    acquireLock: () => () => void;
+}
+
+export interface Clock {
+    getCurrentTime: () => Date;
+}
+
+export interface AppServices {
+    repository: Repository;
+    pdf: PdfService;
+    fileSharing: FileSharingService;
+    documentPicker: DocumentPickerService;
+    photoPicker: PhotoPickerService;
+    photoStorage: PhotoStorageService;
+    /** Mounted below the date field while the rider picks a day. */
+    DatePicker: ComponentType<DatePickerProps>;
+    haptics: HapticsService;
+    wakeLock: WakeLockService;
+    clock: Clock;
+    generateId: () => string;
+}

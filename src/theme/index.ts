@@ -1,0 +1,4 @@
+export * from './colorMode';
+export * from './colors';
+export * from './metrics';
+export * from './textVariants';

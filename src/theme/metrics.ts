@@ -1,0 +1,10 @@
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const SCREEN_GUTTER = SPACE.lg;
+
+export const RADIUS = { input: 12, card: 16, button: 20, sheet: 24, pill: 999 } as const;
+
+/** Minimum touch target sizes in points; `large` is for controls that are operated in gloves. */
+export const TOUCH_TARGET = { regular: 44, large: 56 } as const;
+
+export const ANIMATION_DURATION_MS = 220;
