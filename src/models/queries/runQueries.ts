@@ -1,0 +1,70 @@
+import type { Collections } from '../collections';
+import type { Condition } from '../condition';
+import { getRecord } from '../records';
+import { isMultiChange, type Run } from '../run';
+import type { Session } from '../session';
+import { describeFormerParts, type Setup } from '../setup';
+import { formatChangeLabel, getSetupChanges, type FieldChange } from '../setupChanges';
+import { getSetupFields, getSuspension } from './bikeQueries';
+import { getSessionRuns } from './sessionQueries';
+
+/** A run with its related records and derived labels. */
+export interface RunDetails {
+    run: Run;
+    session: Session;
+    condition: Condition;
+    setup: Setup;
+    changes: FieldChange[];
+    /** Shown instead of change labels when `changes` is empty. */
+    unchangedLabel: 'Baseline' | 'Repeat';
+    /** True for a multi-change run that differs from the session's initial setup in one field. */
+    isOneChangeFromBaseline: boolean;
+    formerPartsNote: string | null;
+}
+
+export function findPreviousRun(
+    collections: Collections,
+    sessionId: string,
+    runIndex: number,
+): Run | null {
+    return getSessionRuns(collections, sessionId).findLast((run) => run.index < runIndex) ?? null;
+}
+
+/** Returns the setup that the run at `runIndex` is compared with. */
+export function getPreviousSetup(
+    collections: Collections,
+    session: Session,
+    runIndex: number,
+): Setup {
+    const previousRun = findPreviousRun(collections, session.id, runIndex);
+    return getRecord(collections.setups, previousRun?.setupId ?? session.initialSetupId);
+}
+
+export function getRunDetails(collections: Collections, run: Run): RunDetails {
+    const session = getRecord(collections.sessions, run.sessionId);
+    const setup = getRecord(collections.setups, run.setupId);
+    const initialSetup = getRecord(collections.setups, session.initialSetupId);
+    const previousSetup = getPreviousSetup(collections, session, run.index);
+    const fields = getSetupFields(collections, session.bikeId);
+    return {
+        run,
+        session,
+        condition: getRecord(collections.conditions, session.conditionId),
+        setup,
+        changes: getSetupChanges(fields, previousSetup, setup),
+        unchangedLabel: previousSetup === initialSetup ? 'Baseline' : 'Repeat',
+        isOneChangeFromBaseline:
+            isMultiChange(run) && getSetupChanges(fields, initialSetup, setup).length === 1,
+        formerPartsNote: describeFormerParts(setup, getSuspension(collections, session.bikeId)),
+    };
+}
+
+/** In ascending order of `index`. */
+export function getSessionRunDetails(collections: Collections, sessionId: string): RunDetails[] {
+    return getSessionRuns(collections, sessionId).map((run) => getRunDetails(collections, run));
+}
+
+/** The run's change labels as one line of text. */
+export function summarizeRunChanges({ changes, unchangedLabel }: RunDetails): string {
+    return changes.length > 0 ? changes.map(formatChangeLabel).join(', ') : unchangedLabel;
+}

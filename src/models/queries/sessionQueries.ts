@@ -1,0 +1,59 @@
+import { groupItems, sortNewestFirst } from '../../utils/arrays';
+import { memoizeByReference } from '../../utils/memoize';
+import type { Collections } from '../collections';
+import type { Run } from '../run';
+import type { Session } from '../session';
+
+const groupSessionsByBike = memoizeByReference((sessions: Session[]) =>
+    groupItems(
+        sortNewestFirst(sessions, ({ startedAt }) => startedAt),
+        ({ bikeId }) => bikeId,
+    ),
+);
+
+const groupRunsBySession = memoizeByReference((runs: Run[]) =>
+    groupItems(runs, ({ sessionId }) => sessionId),
+);
+
+const filterOpenSessions = memoizeByReference((sessions: Session[]) =>
+    sessions.filter(({ state }) => state === 'open'),
+);
+
+/** Newest first. */
+export function getBikeSessions({ sessions }: Collections, bikeId: string): readonly Session[] {
+    return groupSessionsByBike(sessions).get(bikeId) ?? [];
+}
+
+export function getOpenSessions({ sessions }: Collections): readonly Session[] {
+    return filterOpenSessions(sessions);
+}
+
+export function findOpenSession(collections: Collections, bikeId: string): Session | null {
+    return getOpenSessions(collections).find((session) => session.bikeId === bikeId) ?? null;
+}
+
+/** In ascending order of `index`. */
+export function getSessionRuns({ runs }: Collections, sessionId: string): Run[] {
+    const sessionRuns = groupRunsBySession(runs).get(sessionId) ?? [];
+    return [...sessionRuns].sort((left, right) => left.index - right.index);
+}
+
+export function getNextRunIndex(collections: Collections, sessionId: string): number {
+    return (getSessionRuns(collections, sessionId).at(-1)?.index ?? 0) + 1;
+}
+
+/** Newest first, at most `maxCount`. */
+export function getBikeRuns(collections: Collections, bikeId: string, maxCount = Infinity): Run[] {
+    const runs: Run[] = [];
+    for (const session of getBikeSessions(collections, bikeId)) {
+        if (runs.length >= maxCount) {
+            break;
+        }
+        runs.push(...getSessionRuns(collections, session.id).reverse());
+    }
+    return runs.slice(0, maxCount);
+}
+
+export function countRuns(collections: Collections, sessions: readonly Session[]): number {
+    return sessions.reduce((count, { id }) => count + getSessionRuns(collections, id).length, 0);
+}

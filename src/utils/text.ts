@@ -1,0 +1,17 @@
+export const UNSET_TEXT = '–';
+
+export function formatCount(count: number, singularNoun: string): string {
+    return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function capitalizeText(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty parts. */
+export function joinParts(
+    parts: readonly (string | false | null | undefined)[],
+    separator = ' · ',
+): string {
+    return parts.filter(Boolean).join(separator);
+}
