@@ -1,0 +1,30 @@
+import { createStore } from 'zustand/vanilla';
+import { EMPTY_COLLECTIONS } from '../models/collections';
+import type { AppServices } from '../services/types';
+import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
+import type { NotebookState, NotebookStateApi } from './notebookState';
+import { createRecordActions, type RecordActions } from './recordActions';
+import { createTransactionQueue } from './transactionQueue';
+
+export type NotebookActions = LifecycleActions & RecordActions;
+
+export interface NotebookStore {
+    state: NotebookStateApi;
+    actions: NotebookActions;
+}
+
+export function createNotebookStore(services: AppServices): NotebookStore {
+    const state = createStore<NotebookState>(() => ({
+        loadStatus: 'loading',
+        loadError: null,
+        collections: EMPTY_COLLECTIONS,
+    }));
+    const queue = createTransactionQueue(services, state);
+    return {
+        state,
+        actions: {
+            ...createLifecycleActions(services, state, queue),
+            ...createRecordActions(queue),
+        },
+    };
+}
