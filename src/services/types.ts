@@ -71,7 +71,9 @@ export interface DatePickerProps {
     value: string;
     colorMode: 'dark' | 'light';
     accentColor: string;
+    /** An inline picker calls this on every change of day, month or year, and stays mounted. */
     onSelect: (value: string) => void;
+    /** Requests unmounting. A dialog calls this when it closes, after `onSelect` too. */
     onDismiss: () => void;
 }
 

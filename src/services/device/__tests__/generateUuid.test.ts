@@ -1,0 +1,9 @@
+import { generateUuid } from '../generateUuid';
+
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes: Uint8Array) => bytes.fill(0x11) }));
+
+describe('generateUuid', () => {
+    it('builds a version 4 UUID from the bytes of expo-crypto', () => {
+        expect(generateUuid()).toBe('11111111-1111-4111-9111-111111111111');
+    });
+});

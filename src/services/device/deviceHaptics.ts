@@ -1,0 +1,8 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import type { HapticsService } from '../types';
+import { ignoreRejection } from './ignoreRejection';
+
+export const deviceHaptics: HapticsService = {
+    playTick: () => ignoreRejection(selectionAsync()),
+    playSuccess: () => ignoreRejection(notificationAsync(NotificationFeedbackType.Success)),
+};
