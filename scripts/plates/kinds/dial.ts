@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import { createColorSchema, defineKind, labelSchema } from '../diagramSchema';
+import { drawArrow } from '../drawing/annotations';
+import type { Canvas } from '../drawing/Canvas';
+import {
+    createScale,
+    getCellCenter,
+    getPolarPoint,
+    sampleInterval,
+    type Interval,
+    type Point,
+} from '../drawing/geometry';
+import { blendColor, COLORS } from '../drawing/palette';
+import { MIN_FONT_SIZE } from '../drawing/typography';
+
+const dialSchema = z
+    .strictObject({
+        title: labelSchema,
+        note: labelSchema.optional(),
+        color: createColorSchema('rebound'),
+        /** 0 draws an adjuster without detents; `value` is then a percentage of its range. */
+        clicks: z.int().min(0).max(40),
+        value: z.number().min(0),
+        centerLabel: labelSchema.optional(),
+        innerColor: createColorSchema('text').nullable().default(null),
+        lever: z.boolean().default(false),
+        arrow: z.enum(['opening', 'closing']).optional(),
+        endLabels: z.tuple([labelSchema, labelSchema]).default(['Closed', 'Open']),
+    })
+    .refine(({ clicks, value }) => value <= (clicks || 100), 'value exceeds the range of the dial');
+
+const schema = z.strictObject({ dials: z.array(dialSchema).min(1).max(3) });
+
+type Dial = z.infer<typeof dialSchema>;
+
+// Closed is the clockwise stop, so the angle decreases as the adjuster opens.
+const SWEEP_DEGREES: Interval = [50, -230];
+
+function drawKnob(canvas: Canvas, dial: Dial, center: Point, radius: number, angle: number): void {
+    const { color, innerColor, lever } = dial;
+    if (lever) {
+        canvas.drawLine(center, getPolarPoint(center, radius * 0.9, angle), color, radius * 0.36);
+        canvas.drawCircle(center, radius * 0.62, { fill: color });
+    } else {
+        const outline = sampleInterval([0, 360], 180).map((offset) =>
+            getPolarPoint(
+                center,
+                radius * (0.965 + 0.035 * Math.cos((offset * Math.PI) / 15)),
+                angle + offset,
+            ),
+        );
+        canvas.drawPolygon(outline, { fill: blendColor(color, 0.68) });
+        canvas.drawCircle(center, radius * 0.83, { fill: color });
+    }
+    canvas.drawLine(
+        getPolarPoint(center, radius * 0.6, angle),
+        getPolarPoint(center, radius * 0.88, angle),
+        COLORS.cavity,
+        radius * 0.09,
+    );
+    canvas.drawCircle(center, radius * 0.48, {
+        fill: innerColor ?? COLORS.cavity,
+        stroke: COLORS.cavity,
+        strokeWidth: 2,
+    });
+    const label = dial.centerLabel ?? (dial.clicks > 0 ? String(dial.value) : '');
+    canvas.drawText(label, center, {
+        color: innerColor ? COLORS.accentForeground : COLORS.text,
+        weight: 'bold',
+        size: Math.max(MIN_FONT_SIZE, radius * (label.length > 2 ? 0.3 : 0.48)),
+    });
+}
+
+function drawScale(canvas: Canvas, dial: Dial, center: Point, radius: number, angle: number): void {
+    const getArc = (interval: Interval, arcRadius: number): Point[] =>
+        sampleInterval(interval, 60).map((degrees) => getPolarPoint(center, arcRadius, degrees));
+    if (dial.clicks === 0) {
+        canvas.drawCurve(getArc(SWEEP_DEGREES, radius + 9), {
+            stroke: COLORS.steel,
+            strokeWidth: 2,
+        });
+        canvas.drawCurve(getArc([SWEEP_DEGREES[0], angle], radius + 9), {
+            stroke: dial.color,
+            strokeWidth: 3,
+        });
+    } else {
+        sampleInterval(SWEEP_DEGREES, dial.clicks).forEach((degrees, click) => {
+            const tickColor = click <= dial.value ? dial.color : COLORS.steel;
+            canvas.drawLine(
+                getPolarPoint(center, radius + 7, degrees),
+                getPolarPoint(center, radius + 12, degrees),
+                click === 0 ? COLORS.text : tickColor,
+                2.4,
+            );
+        });
+    }
+    if (dial.arrow) {
+        const arc = getArc([SWEEP_DEGREES[0] - 8, Math.min(angle, -10)], radius + 20);
+        drawArrow(canvas, dial.arrow === 'opening' ? arc : arc.reverse(), COLORS.text);
+    }
+    dial.endLabels.forEach((label, index) => {
+        const [x, y] = getPolarPoint(center, radius + 12, SWEEP_DEGREES[index] ?? 0);
+        canvas.drawText(label, [x, y + 13]);
+    });
+}
+
+export const dial = defineKind(schema, (canvas, { dials }) => {
+    const radius = [58, 48, 32][dials.length - 1] ?? 0;
+    dials.forEach((item, index) => {
+        const x = getCellCenter([10, 350], dials.length, index);
+        const angle = createScale([0, item.clicks || 100], SWEEP_DEGREES)(item.value);
+        drawKnob(canvas, item, [x, 94], radius, angle);
+        drawScale(canvas, item, [x, 94], radius, angle);
+        canvas.drawText(item.title, [x, 138 + radius * 0.82], {
+            color: item.color,
+            weight: 'bold',
+            size: 13,
+        });
+        canvas.drawText(item.note, [x, 155 + radius * 0.82], {
+            maxWidth: 330 / dials.length - 8,
+            verticalAlign: 'top',
+        });
+    });
+});
