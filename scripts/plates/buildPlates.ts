@@ -10,11 +10,13 @@ const IMAGE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/plates');
 const DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, 'src/data');
 const MAX_TOTAL_IMAGE_BYTES = 3_500_000;
 
-function encodeImage(svg: string): Promise<Buffer> {
-    return sharp(Buffer.from(svg))
+// For flat artwork, a lossless encoding of a reduced palette is smaller and sharper than lossy WebP.
+async function encodeImage(svg: string): Promise<Buffer> {
+    const indexedImage = await sharp(Buffer.from(svg))
         .removeAlpha()
-        .webp({ quality: 70, effort: 6, smartSubsample: true })
+        .png({ palette: true, quality: 80, dither: 0, effort: 5 })
         .toBuffer();
+    return sharp(indexedImage).webp({ lossless: true }).toBuffer();
 }
 
 function formatRegistry(plates: Plate[]): string {

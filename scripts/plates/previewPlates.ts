@@ -21,9 +21,11 @@ function renderCell({ plate, svg }: CompiledPlate, index: number): string {
     const x = GAP + (index % COLUMN_COUNT) * CELL_WIDTH;
     const y = TITLE_HEIGHT + Math.floor(index / COLUMN_COUNT) * CELL_HEIGHT;
     const { pathData } = outlineText(`${plate.id} ${plate.title}`, { size: 16, weight: 'bold' });
+    // Element ids are global to the sheet, so each diagram's label mask needs its own.
+    const scopedSvg = svg.replaceAll('labels', `labels-${plate.id}`);
     return [
         `<path transform="translate(${x} ${y - 7})" d="${pathData}" fill="${COLORS.text}"/>`,
-        `<g transform="translate(${x} ${y}) scale(${IMAGE_SCALE})">${svg}</g>`,
+        `<g transform="translate(${x} ${y}) scale(${IMAGE_SCALE})">${scopedSvg}</g>`,
     ].join('');
 }
 

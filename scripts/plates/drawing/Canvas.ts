@@ -1,4 +1,4 @@
-import { CANVAS_HEIGHT, CANVAS_WIDTH, PIXEL_RATIO, type Box, type Point } from './geometry';
+import { CANVAS_HEIGHT, CANVAS_WIDTH, padBox, PIXEL_RATIO, type Box, type Point } from './geometry';
 import type { Layout } from './layoutValidation';
 import { COLORS } from './palette';
 import {
@@ -40,6 +40,16 @@ function formatStyle({
     return `fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" stroke-dasharray="${dashArray}" opacity="${opacity}"`;
 }
 
+function formatLabelMask({ labels }: Layout): string {
+    const holes = labels
+        .map(({ box }) => padBox(box, 2))
+        .map(
+            ([x, y, width, height]) =>
+                `<rect x="${x}" y="${y}" width="${width}" height="${height}"/>`,
+        );
+    return `<mask id="labels" maskUnits="userSpaceOnUse"><rect width="100%" height="100%" fill="white"/>${holes.join('')}</mask>`;
+}
+
 /** Accumulates SVG elements in design units, and the layout that is validated afterwards. */
 export class Canvas {
     readonly layout: Layout = { labels: [], obstacles: [] };
@@ -79,6 +89,13 @@ export class Canvas {
     drawCurve(points: readonly Point[], style: ShapeStyle): void {
         this.drawPolyline(points, style);
         this.layout.obstacles.push(points);
+    }
+
+    /** Draws a thin line that is interrupted wherever it passes behind a label. */
+    drawGridLine(from: Point, to: Point): void {
+        this.shapeElements.push('<g mask="url(#labels)">');
+        this.drawLine(from, to, COLORS.border, 2 / PIXEL_RATIO);
+        this.shapeElements.push('</g>');
     }
 
     /** Draws a rectangle whose edges no label may intersect. */
@@ -131,6 +148,7 @@ export class Canvas {
             ` width="${CANVAS_WIDTH * PIXEL_RATIO}" height="${CANVAS_HEIGHT * PIXEL_RATIO}"`,
             ' stroke-linecap="round" stroke-linejoin="round">',
             `<rect width="100%" height="100%" fill="${COLORS.surface}"/>`,
+            formatLabelMask(this.layout),
             ...this.shapeElements,
             ...this.textElements,
             '</svg>',

@@ -5,7 +5,8 @@ import { LINE_HEIGHT_EM, measureText, MIN_FONT_SIZE, wrapText, type FontStyle } 
 
 type Side = 'top' | 'bottom' | 'left' | 'right';
 
-export type Anchor = readonly [x: number, y: number, side: Side];
+/** labelOffset shifts a top or bottom label sideways, so that its leader clears other parts. */
+export type Anchor = readonly [x: number, y: number, side: Side, labelOffset?: number];
 export type Anchors<Part extends string> = Partial<Record<Part, Anchor>>;
 
 export interface Callout<Part extends string> {
@@ -16,6 +17,7 @@ export interface Callout<Part extends string> {
 
 interface AnchoredCallout extends Callout<string> {
     point: Point;
+    labelOffset: number;
 }
 
 const MARGIN = 12;
@@ -63,10 +65,10 @@ function drawRow(canvas: Canvas, callouts: AnchoredCallout[], isTop: boolean, ed
         0,
     );
     const maxWidth = totalWidth > availableWidth * 0.9 ? availableWidth / sorted.length : Infinity;
-    const items = sorted.map(({ label, color, point }) => {
+    const items = sorted.map(({ label, color, point, labelOffset }) => {
         const style = getFontStyle(color);
         const lineWidths = wrapText(label, maxWidth, style).map((line) => measureText(line, style));
-        return { center: point[0], extent: Math.max(...lineWidths) };
+        return { center: point[0] + labelOffset, extent: Math.max(...lineWidths) };
     });
     const centers = distributeCenters(items, [MARGIN, CANVAS_WIDTH - MARGIN]);
     sorted.forEach((callout, index) => {
@@ -124,10 +126,10 @@ export function drawCallouts<Part extends string>(
                 `Label "${callout.label}" refers to a part that is not drawn: part=${callout.part}`,
             );
         }
-        const [x, y, side] = anchor;
-        bySide[side].push({ ...callout, point: [x, y] });
+        const [x, y, side, labelOffset = 0] = anchor;
+        bySide[side].push({ ...callout, point: [x, y], labelOffset });
     }
-    const { top = 42, bottom = 184, left = 78, right = 282 } = edges;
+    const { top = 42, bottom = 184, left = 75, right = 285 } = edges;
     drawRow(canvas, bySide.top, true, top);
     drawRow(canvas, bySide.bottom, false, bottom);
     drawColumn(canvas, bySide.left, true, left);

@@ -1,66 +1,15 @@
-import { z } from 'zod';
-
-import { createColorSchema, labelSchema } from '../diagramSchema';
 import { drawDot, drawLegend } from './annotations';
 import type { Canvas } from './Canvas';
-import { createScale, type Box, type Interval, type Point } from './geometry';
+import type { ChartAxis } from './chartAxis';
+import type { ChartAnnotations, CurveStyle } from './chartSchema';
+import { createScale, type Box, type Point } from './geometry';
 import { drawAreaLabel, drawPointLabel } from './labelPlacement';
 import { blendColor, COLORS } from './palette';
 import { measureText } from './typography';
 
-export const curveStyleSchema = z.strictObject({
-    label: labelSchema.optional(),
-    color: createColorSchema('accent'),
-    dashed: z.boolean().default(false),
-    filled: z.boolean().default(false),
-});
-
-export const chartAnnotationsSchema = z.strictObject({
-    markers: z
-        .array(
-            z.strictObject({
-                curve: z.int().min(0).default(0),
-                x: z.number(),
-                label: labelSchema.optional(),
-                color: createColorSchema('text'),
-                dropLines: z.boolean().default(false),
-            }),
-        )
-        .default([]),
-    regions: z
-        .array(
-            z.strictObject({
-                axis: z.enum(['x', 'y']).default('x'),
-                from: z.number(),
-                to: z.number(),
-                label: labelSchema.optional(),
-                color: createColorSchema('muted'),
-            }),
-        )
-        .default([]),
-    levels: z
-        .array(
-            z.strictObject({
-                y: z.number(),
-                label: labelSchema.optional(),
-                color: createColorSchema('muted'),
-            }),
-        )
-        .default([]),
-});
-
-type CurveStyle = z.infer<typeof curveStyleSchema>;
-type ChartAnnotations = z.infer<typeof chartAnnotationsSchema>;
-
 export interface ChartCurve extends CurveStyle {
     points: readonly Point[];
     style?: 'line' | 'dots' | 'connected';
-}
-
-export interface ChartAxis {
-    title: string;
-    domain: Interval;
-    ticks: readonly (readonly [value: number, label: string])[];
 }
 
 interface Chart extends ChartAnnotations {
@@ -72,31 +21,6 @@ interface Chart extends ChartAnnotations {
 interface PlotArea {
     box: Box;
     projectPoint: (point: Point) => Point;
-}
-
-/** Extends the extent to multiples of a round step, with a tick at each step. */
-export function createNumericAxis(title: string, [min, max]: Interval): ChartAxis {
-    const magnitude = 10 ** Math.floor(Math.log10((max - min) / 5));
-    const step =
-        magnitude *
-        ([1, 2, 2.5, 4, 5].find((factor) => (max - min) / (factor * magnitude) <= 5) ?? 10);
-    const [first, last] = [Math.floor(min / step), Math.ceil(max / step)];
-    const values = Array.from({ length: last - first + 1 }, (_, index) =>
-        Number(((first + index) * step).toPrecision(6)),
-    );
-    return {
-        title,
-        domain: [first * step, last * step],
-        ticks: values.map((value) => [value, String(value)]),
-    };
-}
-
-export function createPercentAxis(title: string): ChartAxis {
-    return {
-        title,
-        domain: [0, 100],
-        ticks: [0, 25, 50, 75, 100].map((value) => [value, String(value)]),
-    };
 }
 
 function interpolateCurve(points: readonly Point[], x: number): Point {
@@ -126,7 +50,7 @@ function drawAxes(canvas: Canvas, { xAxis, yAxis }: Chart, { box, projectPoint }
     const bottom = top + height;
     for (const [value, label] of yAxis.ticks) {
         const y = Math.round(projectPoint([0, value])[1]);
-        canvas.drawLine([left, y], [left + width, y], COLORS.border, 2 / 3);
+        canvas.drawGridLine([left, y], [left + width, y]);
         canvas.drawText(label, [left - 7, y], { align: 'right' });
     }
     for (const [value, label] of xAxis.ticks) {

@@ -25,7 +25,7 @@ export const COLORS = {
     casting: blendColor(THEME.textMuted, 0.12, THEME.border),
     rubber: blendColor('#000000', 0.45, THEME.background),
     cavity: THEME.background,
-    oil: blendColor(THEME.accent, 0.26),
+    oil: blendColor(THEME.accent, 0.32, THEME.accentForeground),
     positiveAir: blendColor(THEME.compression, 0.3),
     negativeAir: blendColor(THEME.rebound, 0.3),
 };

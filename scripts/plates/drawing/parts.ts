@@ -79,8 +79,18 @@ export class PartAxis {
 
 /** Scatters points over a box with the R2 low-discrepancy sequence, so builds are deterministic. */
 export function scatterPoints([x, y, width, height]: Box, count: number): Point[] {
-    return createRange(count).map((index) => [
-        x + width * ((0.5 + index * 0.7548777) % 1),
-        y + height * ((0.5 + index * 0.5698403) % 1),
-    ]);
+    if (width <= 0 || height <= 0) {
+        throw new Error(`Cannot scatter points in an empty box: width=${width}, height=${height}`);
+    }
+    // Sampling a square and rejecting points keeps the spacing equal on both axes.
+    const sideLength = Math.max(width, height);
+    const points: Point[] = [];
+    for (let index = 0; points.length < count; index += 1) {
+        const offsetX = sideLength * ((0.5 + index * 0.7548777) % 1);
+        const offsetY = sideLength * ((0.5 + index * 0.5698403) % 1);
+        if (offsetX <= width && offsetY <= height) {
+            points.push([x + offsetX, y + offsetY]);
+        }
+    }
+    return points;
 }

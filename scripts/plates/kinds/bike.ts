@@ -118,25 +118,30 @@ function createAnchors(
     pose: BikePose,
     { rider, hardtail, slopeDegrees }: BikeParameters,
 ): Anchors<(typeof PARTS)[number]> {
-    const createAnchor = ([x, y]: Point, side: 'top' | 'bottom'): Anchor => {
+    const createAnchor = ([x, y]: Point, side: 'top' | 'bottom', labelOffset = 0): Anchor => {
         const columnSide = x < CENTER_X ? 'left' : 'right';
-        return [x, y, rider ? columnSide : side];
+        return [x, y, rider ? columnSide : side, labelOffset];
     };
-    const anchorJoints = (side: 'top' | 'bottom', first: Joint, second = first): Anchor => {
+    const anchorJoints = (
+        side: 'top' | 'bottom',
+        first: Joint,
+        second = first,
+        labelOffset = 0,
+    ): Anchor => {
         const [[firstX, firstY], [secondX, secondY]] = [
             pose.getJoint(first),
             pose.getJoint(second),
         ];
-        return createAnchor([(firstX + secondX) / 2, (firstY + secondY) / 2], side);
+        return createAnchor([(firstX + secondX) / 2, (firstY + secondY) / 2], side, labelOffset);
     };
     const anchorTyre = (axle: Joint): Anchor =>
         createAnchor(getPolarPoint(getContactPoint(pose, axle, slopeDegrees), 4, -90), 'bottom');
     return {
-        fork: anchorJoints('top', 'crown', 'seal'),
-        lowers: anchorJoints('top', 'seal', 'dropout'),
+        fork: anchorJoints('top', 'crown', 'seal', 34),
+        lowers: anchorJoints('bottom', 'seal', 'dropout'),
         saddle: anchorJoints('top', 'saddle', 'saddleTail'),
         handlebar: anchorJoints('top', 'grip'),
-        headTube: anchorJoints('top', 'headTop', 'crown'),
+        headTube: anchorJoints('top', 'headTop', 'crown', 34),
         frame: anchorJoints('bottom', 'downTubeBend', 'downTubeTop'),
         bottomBracket: anchorJoints('bottom', 'bottomBracket'),
         frontAxle: anchorJoints('bottom', 'frontAxle'),
@@ -144,8 +149,8 @@ function createAnchors(
         frontTyre: anchorTyre('frontAxle'),
         rearTyre: anchorTyre('rearAxle'),
         ...(!hardtail && {
-            shock: anchorJoints('top', 'shockTop', 'shockBottom'),
-            linkage: anchorJoints('top', 'rockerRear'),
+            shock: anchorJoints('top', 'shockTop', 'shockBottom', 14),
+            linkage: anchorJoints('top', 'rockerRear', 'rockerRear', -50),
         }),
     };
 }
@@ -169,7 +174,7 @@ export const bike = defineKind(schema, (canvas, parameters) => {
     if (parameters.ghost) {
         drawFrame(canvas, createBikePose(0, 0, placement), {
             ...frameStyle,
-            silhouetteColor: blendColor(COLORS.muted, 0.33),
+            silhouetteColor: blendColor(COLORS.muted, 0.42),
         });
     }
     if (rider) {

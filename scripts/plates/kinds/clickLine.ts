@@ -16,7 +16,7 @@ import {
 import { drawPointLabel } from '../drawing/labelPlacement';
 import { blendColor, COLORS } from '../drawing/palette';
 
-const clickSchema = z.number().min(0);
+const clickSchema = z.int().min(0);
 const intervalSchema = z.strictObject({
     from: clickSchema,
     to: clickSchema,
@@ -24,24 +24,31 @@ const intervalSchema = z.strictObject({
     color: createColorSchema('text'),
 });
 
-const lineSchema = z.strictObject({
-    title: labelSchema.optional(),
-    clicks: z.int().min(1).max(30),
-    color: createColorSchema('accent'),
-    /** Numbers the positions from the open end instead of the closed end. */
-    fromOpen: z.boolean().default(false),
-    markers: z
-        .array(
-            z.strictObject({
-                at: clickSchema,
-                label: labelSchema.optional(),
-                hollow: z.boolean().default(false),
-            }),
-        )
-        .default([]),
-    moves: z.array(intervalSchema).default([]),
-    ranges: z.array(intervalSchema).default([]),
-});
+const lineSchema = z
+    .strictObject({
+        title: labelSchema.optional(),
+        clicks: z.int().min(1).max(30),
+        color: createColorSchema('accent'),
+        /** Numbers the positions from the open end instead of the closed end. */
+        fromOpen: z.boolean().default(false),
+        markers: z
+            .array(
+                z.strictObject({
+                    at: clickSchema,
+                    label: labelSchema.optional(),
+                    hollow: z.boolean().default(false),
+                }),
+            )
+            .default([]),
+        moves: z.array(intervalSchema).default([]),
+        ranges: z.array(intervalSchema).default([]),
+    })
+    .refine(
+        ({ clicks, markers, moves, ranges }) =>
+            markers.every(({ at }) => at <= clicks) &&
+            [...moves, ...ranges].every(({ from, to }) => Math.max(from, to) <= clicks),
+        'A marker, move or range exceeds clicks',
+    );
 
 const schema = z.strictObject({
     lines: z.array(lineSchema).min(1).max(3),
@@ -51,7 +58,7 @@ const schema = z.strictObject({
 
 type Line = z.infer<typeof lineSchema>;
 
-const TRACK: Interval = [32, 328];
+const TRACK: Interval = [36, 328];
 
 function drawTrack(canvas: Canvas, line: Line, y: number, scaleX: Scale): void {
     for (const { from, to, color } of line.ranges) {
@@ -65,7 +72,7 @@ function drawTrack(canvas: Canvas, line: Line, y: number, scaleX: Scale): void {
         TRACK.map((x) => [x, y]),
         { stroke: COLORS.casting, strokeWidth: 5 },
     );
-    canvas.fillRect([TRACK[0] - 12, y - 10, 4, 20], COLORS.text, 2);
+    canvas.fillRect([TRACK[0] - 16, y - 10, 4, 20], COLORS.text, 2);
     for (const click of createRange(line.clicks + 1)) {
         const marker = line.markers.find(({ at }) => at === click);
         const point: Point = [scaleX(click), y];

@@ -37,22 +37,40 @@ type Dial = z.infer<typeof dialSchema>;
 // Closed is the clockwise stop, so the angle decreases as the adjuster opens.
 const SWEEP_DEGREES: Interval = [50, -230];
 
+function drawLever(
+    canvas: Canvas,
+    { color }: Dial,
+    center: Point,
+    radius: number,
+    angle: number,
+): void {
+    const tipCenter = getPolarPoint(center, radius * 0.92, angle);
+    const hub = sampleInterval([70, 290], 24).map((offset) =>
+        getPolarPoint(center, radius * 0.46, angle + offset),
+    );
+    const tip = sampleInterval([-70, 70], 12).map((offset) =>
+        getPolarPoint(tipCenter, radius * 0.15, angle + offset),
+    );
+    canvas.drawCircle(center, radius * 0.8, {
+        fill: COLORS.casting,
+        stroke: COLORS.steel,
+        strokeWidth: 2,
+    });
+    canvas.drawPolygon([...hub, ...tip], { fill: color });
+    canvas.drawCircle(center, radius * 0.16, { fill: COLORS.cavity });
+}
+
 function drawKnob(canvas: Canvas, dial: Dial, center: Point, radius: number, angle: number): void {
-    const { color, innerColor, lever } = dial;
-    if (lever) {
-        canvas.drawLine(center, getPolarPoint(center, radius * 0.9, angle), color, radius * 0.36);
-        canvas.drawCircle(center, radius * 0.62, { fill: color });
-    } else {
-        const outline = sampleInterval([0, 360], 180).map((offset) =>
-            getPolarPoint(
-                center,
-                radius * (0.965 + 0.035 * Math.cos((offset * Math.PI) / 15)),
-                angle + offset,
-            ),
-        );
-        canvas.drawPolygon(outline, { fill: blendColor(color, 0.68) });
-        canvas.drawCircle(center, radius * 0.83, { fill: color });
-    }
+    const { color, innerColor } = dial;
+    const outline = sampleInterval([0, 360], 180).map((offset) =>
+        getPolarPoint(
+            center,
+            radius * (0.965 + 0.035 * Math.cos((offset * Math.PI) / 15)),
+            angle + offset,
+        ),
+    );
+    canvas.drawPolygon(outline, { fill: blendColor(color, 0.68) });
+    canvas.drawCircle(center, radius * 0.83, { fill: color });
     canvas.drawLine(
         getPolarPoint(center, radius * 0.6, angle),
         getPolarPoint(center, radius * 0.88, angle),
@@ -110,7 +128,8 @@ export const dial = defineKind(schema, (canvas, { dials }) => {
     dials.forEach((item, index) => {
         const x = getCellCenter([10, 350], dials.length, index);
         const angle = createScale([0, item.clicks || 100], SWEEP_DEGREES)(item.value);
-        drawKnob(canvas, item, [x, 94], radius, angle);
+        const drawAdjuster = item.lever ? drawLever : drawKnob;
+        drawAdjuster(canvas, item, [x, 94], radius, angle);
         drawScale(canvas, item, [x, 94], radius, angle);
         canvas.drawText(item.title, [x, 138 + radius * 0.82], {
             color: item.color,

@@ -13,19 +13,21 @@ const termSchema = z.union([
     z.strictObject({ value: labelSchema, label: labelSchema, color: createColorSchema('text') }),
 ]);
 
-const schema = z.strictObject({
-    /** A string term is an operator; an object term is a labelled quantity. */
-    rows: z.array(z.array(termSchema).min(3)).min(1).max(3),
-    bar: z
-        .strictObject({
-            pct: percentSchema,
-            label: labelSchema,
-            totalLabel: labelSchema,
-            color: createColorSchema('accent'),
-        })
-        .optional(),
-    caption: labelSchema.default('Example figures'),
-});
+const schema = z
+    .strictObject({
+        /** A string term is an operator; an object term is a labelled quantity. */
+        rows: z.array(z.array(termSchema).min(3)).min(1).max(3),
+        bar: z
+            .strictObject({
+                pct: percentSchema,
+                label: labelSchema,
+                totalLabel: labelSchema,
+                color: createColorSchema('accent'),
+            })
+            .optional(),
+        caption: labelSchema.default('Example figures'),
+    })
+    .refine(({ rows, bar }) => !bar || rows.length === 1, 'bar requires a single row');
 
 type Term = z.infer<typeof termSchema>;
 

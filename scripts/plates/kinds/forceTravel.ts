@@ -1,13 +1,9 @@
 import { z } from 'zod';
 
 import { defineKind, labelSchema, percentSchema } from '../diagramSchema';
-import {
-    chartAnnotationsSchema,
-    createNumericAxis,
-    createPercentAxis,
-    curveStyleSchema,
-    drawChart,
-} from '../drawing/chart';
+import { drawChart } from '../drawing/chart';
+import { createNumericAxis, createPercentAxis } from '../drawing/chartAxis';
+import { chartAnnotationsSchema, curveStyleSchema } from '../drawing/chartSchema';
 import { createScale, sampleInterval, type Point } from '../drawing/geometry';
 import { calculateAirForce, calculateAirPsi, calculateCoilForce } from '../physics/springs';
 

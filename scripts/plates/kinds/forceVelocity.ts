@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { defineKind } from '../diagramSchema';
-import { chartAnnotationsSchema, curveStyleSchema, drawChart } from '../drawing/chart';
+import { drawChart } from '../drawing/chart';
+import { chartAnnotationsSchema, curveStyleSchema } from '../drawing/chartSchema';
 import { sampleInterval, type Point } from '../drawing/geometry';
 import { calculateValveForce } from '../physics/valve';
 

@@ -13,16 +13,21 @@ const cellSchema = z.union([
     z.strictObject({ rating: z.int().min(1).max(5), color: createColorSchema('accent') }),
 ]);
 
-const schema = z.strictObject({
-    title: labelSchema,
-    tag: labelSchema.default('Example'),
-    color: createColorSchema('accent'),
-    columns: z.array(labelSchema).max(4).default([]),
-    rows: z
-        .array(z.tuple([labelSchema], cellSchema))
-        .min(2)
-        .max(6),
-});
+const schema = z
+    .strictObject({
+        title: labelSchema,
+        tag: labelSchema.default('Example'),
+        color: createColorSchema('accent'),
+        columns: z.array(labelSchema).max(4).default([]),
+        rows: z
+            .array(z.tuple([labelSchema], cellSchema))
+            .min(2)
+            .max(6),
+    })
+    .refine(
+        ({ columns, rows }) => rows.every((row) => row.length === 1 + Math.max(1, columns.length)),
+        'Each row must have a label and one cell per column',
+    );
 
 const LEFT = 32;
 const RIGHT = 328;

@@ -23,15 +23,23 @@ const spanSchema = z.strictObject({
     color: createColorSchema('rear'),
 });
 
-const rowSchema = z.strictObject({
-    title: labelSchema.optional(),
-    color: createColorSchema('front'),
-    exposedMm: z.number().positive().default(170),
-    ringMm: z.number().min(0).optional(),
-    ghostRingsMm: z.array(z.number().min(0)).default([]),
-    mark: z.strictObject({ type: z.enum(['oil', 'dust', 'scratch']), atMm: z.number() }).optional(),
-    spans: z.array(spanSchema).default([]),
-});
+const rowSchema = z
+    .strictObject({
+        title: labelSchema.optional(),
+        color: createColorSchema('front'),
+        shock: z.boolean().default(false),
+        exposedMm: z.number().positive().default(170),
+        ringMm: z.number().min(0).optional(),
+        ghostRingsMm: z.array(z.number().min(0)).default([]),
+        mark: z
+            .strictObject({ type: z.enum(['oil', 'dust', 'scratch']), atMm: z.number() })
+            .optional(),
+        spans: z.array(spanSchema).default([]),
+    })
+    .refine(
+        ({ exposedMm, ringMm = 0, ghostRingsMm }) => Math.max(ringMm, ...ghostRingsMm) <= exposedMm,
+        'A ring position exceeds exposedMm',
+    );
 
 const schema = z.strictObject({
     rows: z.array(rowSchema).min(1).max(2),
@@ -105,7 +113,12 @@ function drawStanchion(
         diameter + 12,
     ];
     axis.drawTube([crownX, SEAL_X], diameter, row.color);
-    axis.drawSection([crownX - 32, crownX], diameter * 1.6, COLORS.alloy, 8);
+    if (row.shock) {
+        axis.drawSection([crownX - 18, crownX], diameter * 0.55, COLORS.alloy);
+        axis.drawEyelet(crownX - 20, 14);
+    } else {
+        axis.drawSection([crownX - 32, crownX], diameter * 1.6, COLORS.alloy, 8);
+    }
     axis.drawSection([SEAL_X, SEAL_X + 12], diameter * 1.3, COLORS.rubber, 4);
     axis.drawSection([SEAL_X + 9, 344], diameter * 1.5, COLORS.casting, 7);
     canvas.drawText(row.title, [307.5, y], { color: COLORS.text, weight: 'bold', maxWidth: 66 });
@@ -153,7 +166,7 @@ export const oRing = defineKind(schema, (canvas, { rows, ruler, callouts }) => {
             canvas,
             callouts,
             {
-                crown: [30, y - 24, 'top'],
+                crown: [30, y - 12, 'top'],
                 stanchion: [76, y, side],
                 oRing: anchorRing(row.ringMm),
                 ghostRing: anchorRing(row.ghostRingsMm[0]),

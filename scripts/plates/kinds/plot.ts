@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
 import { defineKind, labelSchema } from '../diagramSchema';
-import {
-    chartAnnotationsSchema,
-    curveStyleSchema,
-    drawChart,
-    type ChartAxis,
-} from '../drawing/chart';
+import { drawChart } from '../drawing/chart';
+import type { ChartAxis } from '../drawing/chartAxis';
+import { chartAnnotationsSchema, curveStyleSchema } from '../drawing/chartSchema';
 
 const axisSchema = z.strictObject({
     title: labelSchema,

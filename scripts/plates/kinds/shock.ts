@@ -55,6 +55,7 @@ function drawReservoir(canvas: Canvas, shockY: number, isCutaway: boolean): Shoc
     axis.drawTube([78, 180], 32, COLORS.casting, 7);
     axis.drawKnob([47, 58], 22, COLORS.compression);
     if (isCutaway) {
+        axis.drawSection([78, 180], 32, COLORS.steel, 7);
         axis.drawSection([82, 150], 24, COLORS.oil, 2);
         canvas.drawPolyline(
             [
@@ -99,7 +100,11 @@ function drawAirShock(canvas: Canvas, axis: PartAxis, parameters: ShockParameter
     const { y } = axis;
     axis.drawTube([200, 306], 36, COLORS.rear, 3);
     axis.drawSection([204, 216], 48, COLORS.rubber, 4);
-    axis.drawTube([76, 210], 64, COLORS.casting, 9);
+    if (parameters.cutaway) {
+        axis.drawSection([76, 210], 64, COLORS.steel, 9);
+    } else {
+        axis.drawTube([76, 210], 64, COLORS.casting, 9);
+    }
     canvas.fillRect([64, y + 22, 7, 14], COLORS.alloy);
     canvas.fillRect([62, y + 33, 11, 10], COLORS.steel, 2);
     const anchors: ShockAnchors = {

@@ -20,15 +20,20 @@ const tokenSchema = z.strictObject({
     ghost: z.boolean().default(false),
 });
 
-const stackSchema = z.strictObject({
-    style: z.enum(['threaded', 'clip', 'band', 'ring']).default('threaded'),
-    tokens: z.preprocess(
-        (value) => (typeof value === 'number' ? createRange(value).map(() => ({})) : value),
-        z.array(tokenSchema).max(6),
-    ),
-    title: labelSchema,
-    note: labelSchema.optional(),
-});
+const stackSchema = z
+    .strictObject({
+        style: z.enum(['threaded', 'clip', 'band', 'ring']).default('threaded'),
+        tokens: z.preprocess(
+            (value) => (typeof value === 'number' ? createRange(value).map(() => ({})) : value),
+            z.array(tokenSchema).max(6),
+        ),
+        title: labelSchema,
+        note: labelSchema.optional(),
+    })
+    .refine(
+        ({ style, tokens }) => style !== 'ring' || tokens.length <= 1,
+        'style=ring takes at most one token',
+    );
 
 const schema = z.strictObject({
     stacks: z.array(stackSchema).min(1).max(4),

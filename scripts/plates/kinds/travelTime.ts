@@ -1,14 +1,9 @@
 import { z } from 'zod';
 
 import { defineKind, percentSchema } from '../diagramSchema';
-import {
-    chartAnnotationsSchema,
-    createNumericAxis,
-    createPercentAxis,
-    curveStyleSchema,
-    drawChart,
-    type ChartAxis,
-} from '../drawing/chart';
+import { drawChart } from '../drawing/chart';
+import { createNumericAxis, createPercentAxis, type ChartAxis } from '../drawing/chartAxis';
+import { chartAnnotationsSchema, curveStyleSchema } from '../drawing/chartSchema';
 import type { Point } from '../drawing/geometry';
 import { simulateMotion } from '../physics/oscillator';
 
