@@ -1,4 +1,4 @@
-import type { Collections } from '../../src/models/collections';
+import { EMPTY_COLLECTIONS, type Collections } from '../../src/models/collections';
 import type { Repository } from '../../src/services/types';
 
 /** Adds each bike of `sample` whose id is not stored, with its records. Stored data is kept. */
@@ -6,8 +6,12 @@ export async function commitMissingSamples(
     repository: Repository,
     sample: Collections,
 ): Promise<void> {
-    const stored = await repository.loadCollections();
-    const storedBikeIds = collectIds(stored.bikes ?? []);
+    const stored = {
+        ...EMPTY_COLLECTIONS,
+        prefs: sample.prefs,
+        ...(await repository.loadCollections()),
+    };
+    const storedBikeIds = collectIds(stored.bikes);
     const bikes = sample.bikes.filter((bike) => !storedBikeIds.has(bike.id));
     if (bikes.length === 0) {
         return;
@@ -20,25 +24,18 @@ export async function commitMissingSamples(
     const runs = sample.runs.filter((run) => sessionIds.has(run.sessionId));
 
     await repository.commitChanges({
-        bikes: appendRecords(stored.bikes, bikes),
-        components: appendRecords(stored.components, sample.components.filter(isMissing)),
-        conditions: appendRecords(stored.conditions, sample.conditions.filter(isMissing)),
-        setups: appendRecords(stored.setups, sample.setups.filter(isMissing)),
-        sagReadings: appendRecords(stored.sagReadings, sample.sagReadings.filter(isMissing)),
-        sessions: appendRecords(stored.sessions, sessions),
-        runs: appendRecords(stored.runs, runs),
-        serviceEvents: appendRecords(stored.serviceEvents, sample.serviceEvents.filter(isMissing)),
-        prefs: stored.prefs ?? sample.prefs,
+        bikes: [...stored.bikes, ...bikes],
+        components: [...stored.components, ...sample.components.filter(isMissing)],
+        conditions: [...stored.conditions, ...sample.conditions.filter(isMissing)],
+        setups: [...stored.setups, ...sample.setups.filter(isMissing)],
+        sagReadings: [...stored.sagReadings, ...sample.sagReadings.filter(isMissing)],
+        sessions: [...stored.sessions, ...sessions],
+        runs: [...stored.runs, ...runs],
+        serviceEvents: [...stored.serviceEvents, ...sample.serviceEvents.filter(isMissing)],
+        prefs: stored.prefs,
     });
 }
 
 function collectIds(records: readonly { id: string }[]): Set<string> {
     return new Set(records.map((record) => record.id));
-}
-
-function appendRecords<Item>(
-    storedRecords: readonly Item[] | undefined,
-    newRecords: Item[],
-): Item[] {
-    return [...(storedRecords ?? []), ...newRecords];
 }

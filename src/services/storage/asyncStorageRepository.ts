@@ -1,4 +1,8 @@
-import type { CollectionChanges, Collections } from '../../models/collections';
+import {
+    EMPTY_COLLECTIONS,
+    type CollectionChanges,
+    type Collections,
+} from '../../models/collections';
 import type { Repository } from '../types';
 import {
     formatChunkKey,
@@ -17,18 +21,7 @@ import {
 } from './manifest';
 import { StorageLoadError } from './storageLoadError';
 
-const COLLECTION_NAMES: (keyof Collections)[] = [
-    'bikes',
-    'components',
-    'conditions',
-    'setups',
-    'sagReadings',
-    'sessions',
-    'runs',
-    'serviceEvents',
-    'prefs',
-    'runDraft',
-];
+const COLLECTION_NAMES = Object.keys(EMPTY_COLLECTIONS) as (keyof Collections)[];
 
 /**
  * A copy-on-write repository. `multiSet` is not atomic on iOS, so a commit writes its chunks under
