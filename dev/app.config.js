@@ -10,5 +10,5 @@ const config = JSON.parse(JSON.stringify(rootConfig), rebasePath);
 module.exports = {
     ...config,
     platforms: [...config.platforms, 'web'],
-    web: { favicon: config.icon },
+    web: { favicon: require.resolve(config.icon) },
 };
