@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ComponentSpec } from './component';
 import { idSchema, nameSchema, notesSchema, timestampSchema } from './fieldSchemas';
 
 export const bikeSchema = z.object({
@@ -10,3 +11,9 @@ export const bikeSchema = z.object({
 });
 
 export type Bike = z.infer<typeof bikeSchema>;
+
+/** Everything that the bike form edits. */
+export interface BikeSpec extends Pick<Bike, 'name' | 'wheelSize' | 'notes'> {
+    fork: ComponentSpec;
+    shock: ComponentSpec | null;
+}

@@ -3,6 +3,7 @@ import { idSchema, notesSchema, photoFileNameSchema, timestampSchema } from './f
 import { ratingsSchema } from './ratings';
 
 export const MULTI_CHANGE_WARNING = 'More than one change — comparison less clear';
+export const ONE_CHANGE_FROM_BASELINE_NOTE = '1 change from baseline';
 
 export const runSchema = z.object({
     id: idSchema,

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { MINUS_SIGN } from '../utils/decimal';
-import { componentLengthSchema } from './component';
+import { LENGTH_UNITS, type LengthUnit } from '../utils/length';
+import { formatNumber, formatQuantity } from '../utils/quantity';
+import { joinParts, UNSET_TEXT } from '../utils/text';
+import { componentLengthSchema, END_INITIALS, type BikeEnd } from './component';
 import { idSchema, timestampSchema } from './fieldSchemas';
 
 const UNITS_PER_MM = 10_000;
@@ -69,24 +72,50 @@ export function findSagDifference({ frontPct, rearPct }: SagPercentages): number
     return frontPct === null || rearPct === null ? null : calculateSagDifference(frontPct, rearPct);
 }
 
-/** Returns each end's change in percentage points since `previous`. */
-export function calculateSagChange(current: SagReading, previous: SagReading): SagPercentages {
-    return {
-        frontPct: calculateSagDifference(current.frontPct, previous.frontPct),
-        rearPct:
-            current.rearPct === null || previous.rearPct === null
-                ? null
-                : calculateSagDifference(current.rearPct, previous.rearPct),
-    };
+export function formatSagPct(sagPct: number | null): string {
+    return sagPct === null ? UNSET_TEXT : `${sagPct.toFixed(1)}%`;
 }
 
-export function formatSagPct(sagPct: number): string {
-    return `${sagPct.toFixed(1)}%`;
-}
-
-export function formatSagDifference(difference: number): string {
+export function formatSagDifference(difference: number | null): string {
+    if (difference === null) {
+        return UNSET_TEXT;
+    }
     if (difference === 0) {
         return '0.0';
     }
     return `${difference > 0 ? '+' : MINUS_SIGN}${Math.abs(difference).toFixed(1)}`;
+}
+
+/** Gives each end's change in percentage points. */
+export function describeSagChange(current: SagReading, previous: SagReading): string {
+    const describeEnd = (
+        position: string,
+        currentPct: number | null,
+        previousPct: number | null,
+    ): string =>
+        currentPct === null || previousPct === null
+            ? ''
+            : `${formatSagDifference(calculateSagDifference(currentPct, previousPct))} ${position}`;
+    const changes = [
+        describeEnd('front', current.frontPct, previous.frontPct),
+        describeEnd('rear', current.rearPct, previous.rearPct),
+    ];
+    return `Since previous: ${joinParts(changes, ', ')}`;
+}
+
+/** For example `F 37.5 of 150 mm · R 18 of 60 mm`. */
+export function describeSagLengths(reading: SagReading, lengthUnit: LengthUnit): string {
+    const unit = LENGTH_UNITS[lengthUnit];
+    const describeEnd = (
+        end: BikeEnd,
+        measuredMm: number | null,
+        travelMm: number | null,
+    ): string =>
+        measuredMm === null || travelMm === null
+            ? ''
+            : `${END_INITIALS[end]} ${formatNumber(measuredMm, unit)} of ${formatQuantity(travelMm, unit)}`;
+    return joinParts([
+        describeEnd('fork', reading.frontMeasuredMm, reading.frontTravelMm),
+        describeEnd('shock', reading.rearMeasuredMm, reading.rearStrokeMm),
+    ]);
 }

@@ -39,6 +39,7 @@ export interface SetupField {
 
 export const COUNT_UNIT: Unit = {
     symbol: '',
+    name: 'clicks',
     scale: 1,
     minDecimalCount: 0,
     maxDecimalCount: 0,
@@ -47,6 +48,7 @@ export const COUNT_UNIT: Unit = {
 
 const SPRING_RATE_UNIT: Unit = {
     symbol: 'lb/in',
+    name: 'lb/in',
     scale: 1,
     minDecimalCount: 0,
     maxDecimalCount: 1,
@@ -154,9 +156,15 @@ export function pickFieldValues(values: SetupValues, fields: readonly SetupField
     );
 }
 
+export const FLAGGED_VALUE_NOTE = "Above the adjuster's current max clicks";
+
 /** True for a stored value above a `maxClicks` that was lowered afterwards. */
 export function isValueFlagged(field: SetupField, value: number | null): boolean {
     return value !== null && value > field.maxValue;
+}
+
+export function hasFlaggedValue(fields: readonly SetupField[], values: SetupValues): boolean {
+    return fields.some((field) => isValueFlagged(field, getFieldValue(values, field.key)));
 }
 
 export function formatFieldValue(field: SetupField, value: number | null): string {
@@ -171,4 +179,12 @@ export function formatFieldName(field: SetupField): string {
 /** For example `Pressure, psi`. */
 export function formatFieldHeading(field: SetupField): string {
     return joinParts([field.label, field.unit.symbol], ', ');
+}
+
+/** The text after a value, for example `psi` or `of 16`. */
+export function formatValueCaption({ kind, maxValue, unit }: SetupField): string {
+    if (kind === 'clicks') {
+        return `of ${maxValue}`;
+    }
+    return kind === 'tokens' ? 'fitted' : unit.symbol;
 }

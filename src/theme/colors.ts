@@ -1,3 +1,5 @@
+import type { BikeEnd } from '../models/component';
+
 export type ColorMode = 'dark' | 'light';
 
 const DARK_PALETTE = {
@@ -51,3 +53,5 @@ export const PALETTE_BY_MODE: Record<ColorMode, Palette> = {
     dark: DARK_PALETTE,
     light: LIGHT_PALETTE,
 };
+
+export const END_COLORS: Record<BikeEnd, ColorRole> = { fork: 'front', shock: 'rear' };

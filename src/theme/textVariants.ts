@@ -28,7 +28,11 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** Body text follows the system text size up to 200%; text that is already large, up to 130%. */
+/** For text that is already large, and for labels in bars of fixed width. */
+export const LIMITED_FONT_SCALE = 1.3;
+
+const MAX_FONT_SCALE = 2;
+
 export function getMaxFontScale(fontSize: number): number {
-    return fontSize >= TEXT_VARIANTS.heading.fontSize ? 1.3 : 2;
+    return fontSize >= TEXT_VARIANTS.heading.fontSize ? LIMITED_FONT_SCALE : MAX_FONT_SCALE;
 }

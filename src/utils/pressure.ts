@@ -7,6 +7,7 @@ export type PressureUnit = (typeof PRESSURE_UNIT_NAMES)[number];
 export const PRESSURE_UNITS: Record<PressureUnit, Unit> = {
     psi: {
         symbol: 'psi',
+        name: 'psi',
         scale: 1,
         minDecimalCount: 0,
         maxDecimalCount: 1,
@@ -14,6 +15,7 @@ export const PRESSURE_UNITS: Record<PressureUnit, Unit> = {
     },
     bar: {
         symbol: 'bar',
+        name: 'bar',
         scale: 14.5038,
         minDecimalCount: 1,
         maxDecimalCount: 2,

@@ -2,6 +2,8 @@ import { parseDecimal, roundDecimal } from './decimal';
 
 export interface Unit {
     symbol: string;
+    /** The unit in a sentence. */
+    name: string;
     /** Stored units per displayed unit. */
     scale: number;
     minDecimalCount: number;
@@ -76,9 +78,7 @@ export function parseQuantity(text: string, format: QuantityFormat): ParsedInput
     }
     const displayValue = parseDisplayValue(text, format.unit);
     if (displayValue === null) {
-        return rejectInput(
-            `Enter one number (${format.unit.symbol}), with digits and a decimal point or comma`,
-        );
+        return rejectInput(`Enter a single number in ${format.unit.name}`);
     }
     return { value: convertToStoredValue(displayValue, format), error: null };
 }

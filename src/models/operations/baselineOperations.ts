@@ -7,6 +7,11 @@ import { removeSetups } from './cascades';
 import type { OperationContext } from './operation';
 import { copySetup } from './recordFactories';
 
+export interface BaselineInput {
+    conditionId: string;
+    setupId: string;
+}
+
 function linkBaseline(
     { conditions }: Collections,
     conditionId: string,
@@ -23,7 +28,7 @@ function linkBaseline(
 /** Copies the setup unless it is a former baseline of the condition, so that none is shared. */
 export function setBaseline(
     collections: Collections,
-    { conditionId, setupId }: { conditionId: string; setupId: string },
+    { conditionId, setupId }: BaselineInput,
     context: OperationContext,
 ): CollectionChanges {
     const source = getRecord(collections.setups, setupId);

@@ -1,4 +1,4 @@
-import { bikeSchema, type Bike } from '../bike';
+import { bikeSchema, type Bike, type BikeSpec } from '../bike';
 import type { CollectionChanges, Collections } from '../collections';
 import {
     BIKE_ENDS,
@@ -6,12 +6,12 @@ import {
     describePartSwap,
     type BikeEnd,
     type Component,
-    type ComponentSpec,
 } from '../component';
 import { getBikeSessions } from '../queries/sessionQueries';
-import { hasRearValues } from '../queries/setupQueries';
+import { hasRearValues, hasRecordedClicks } from '../queries/bikeEditQueries';
 import { findRecord, removeRecord, upsertRecord } from '../records';
 import { RuleViolationError } from '../ruleViolationError';
+import { getClickKey } from '../setup';
 import { removeSessions } from './cascades';
 import type { OperationContext } from './operation';
 import { createChangeEvent } from './recordFactories';
@@ -19,10 +19,8 @@ import { createChangeEvent } from './recordFactories';
 export const HARDTAIL_REFUSAL =
     "This bike has shock settings or rear sag recorded, so it can't become a hardtail. Add the hardtail as a new bike.";
 
-export interface BikeSpec extends Pick<Bike, 'name' | 'wheelSize' | 'notes'> {
-    fork: ComponentSpec;
-    shock: ComponentSpec | null;
-}
+export const ADJUSTER_REFUSAL =
+    'A baseline or run has a value for this adjuster. Switch it off instead, and its history stays.';
 
 export interface BikeInput extends BikeSpec {
     bikeId: string;
@@ -58,18 +56,38 @@ export function canRemoveShock(collections: Collections, bikeId: string): boolea
     return !findComponent(collections, bikeId, 'shock') || !hasRearValues(collections, bikeId);
 }
 
-export function saveBike(
-    collections: Collections,
-    input: BikeInput,
-    context: OperationContext,
-): CollectionChanges {
-    const { bikeId, name, wheelSize, notes } = input;
+/** Throws if the edit removes a shock or an adjuster that stored values refer to. */
+function assertRecordedValuesKept(collections: Collections, input: BikeInput): void {
+    const { bikeId } = input;
     if (!input.shock && !canRemoveShock(collections, bikeId)) {
         throw new RuleViolationError(
             `Cannot remove a shock with recorded values: bikeId=${bikeId}`,
             HARDTAIL_REFUSAL,
         );
     }
+    for (const end of BIKE_ENDS) {
+        const keptKeys = new Set(input[end]?.adjusters.map(({ key }) => key));
+        for (const { key } of findComponent(collections, bikeId, end)?.adjusters ?? []) {
+            if (
+                !keptKeys.has(key) &&
+                hasRecordedClicks(collections, bikeId, getClickKey(end, key))
+            ) {
+                throw new RuleViolationError(
+                    `Cannot remove an adjuster with recorded values: bikeId=${bikeId}, key=${key}`,
+                    ADJUSTER_REFUSAL,
+                );
+            }
+        }
+    }
+}
+
+export function saveBike(
+    collections: Collections,
+    input: BikeInput,
+    context: OperationContext,
+): CollectionChanges {
+    const { bikeId, name, wheelSize, notes } = input;
+    assertRecordedValuesKept(collections, input);
     const createdAt = findRecord(collections.bikes, bikeId)?.createdAt ?? context.now.toISOString();
     const bike = bikeSchema.parse({ id: bikeId, name, wheelSize, notes, createdAt } satisfies Bike);
     const components = BIKE_ENDS.flatMap((end) => {

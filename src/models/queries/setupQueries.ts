@@ -6,9 +6,11 @@ import type { Condition } from '../condition';
 import { findRecord, getRecord } from '../records';
 import { formatRunTitle } from '../run';
 import type { Session } from '../session';
-import { getFieldValue, type Setup, type SetupValues } from '../setup';
-import { filterRecordedFields } from '../setupFields';
-import { getSetupFields } from './bikeQueries';
+import { getFieldValue, type Setup } from '../setup';
+import { getBikeConditions, getSetupFields } from './bikeQueries';
+import { getBikeRuns } from './sessionQueries';
+
+const CURRENT_RUN_COUNT = 10;
 
 export function findBaseline({ setups }: Collections, condition: Condition): Setup | null {
     return findRecord(setups, condition.baselineSetupId);
@@ -21,31 +23,21 @@ export function findConditionUsingSetup(
     return conditions.find(({ baselineSetupId }) => baselineSetupId === setupId) ?? null;
 }
 
+/** The setups that are likely to be on the bike: its baselines, then its newest runs. */
+export function getCurrentSetups(collections: Collections, bikeId: string): Setup[] {
+    const setupIds = [
+        ...getBikeConditions(collections, bikeId).map(({ baselineSetupId }) => baselineSetupId),
+        ...getBikeRuns(collections, bikeId, CURRENT_RUN_COUNT).map(({ setupId }) => setupId),
+    ];
+    return setupIds.flatMap((setupId) => findRecord(collections.setups, setupId) ?? []);
+}
+
 /** The bike's current and former baselines, newest first. */
 export function getSavedSetups({ setups }: Collections, bikeId: string): Setup[] {
     const savedSetups = setups.filter(
         (setup) => setup.baselineConditionId !== null && setup.bikeId === bikeId,
     );
     return sortNewestFirst(savedSetups, ({ createdAt }) => createdAt);
-}
-
-/** The values of all the bike's setups, and of the run draft if it belongs to the bike. */
-export function getRecordedValues(collections: Collections, bikeId: string): SetupValues[] {
-    const { setups, sessions, runDraft } = collections;
-    const bikeSetups = setups.filter((setup) => setup.bikeId === bikeId);
-    return runDraft && findRecord(sessions, runDraft.sessionId)?.bikeId === bikeId
-        ? [...bikeSetups, runDraft.values]
-        : bikeSetups;
-}
-
-export function hasRearValues(collections: Collections, bikeId: string): boolean {
-    const rearFields = getSetupFields(collections, bikeId).filter(({ end }) => end === 'shock');
-    return (
-        filterRecordedFields(rearFields, getRecordedValues(collections, bikeId)).length > 0 ||
-        collections.sagReadings.some(
-            (reading) => reading.bikeId === bikeId && reading.rearPct !== null,
-        )
-    );
 }
 
 /** For example `Dry rocky baseline` or `Run 3 · Dry rocky`. */
