@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { defineStyles, RADIUS, SCREEN_GUTTER, SPACE } from '../../theme';
+import { AppText } from './AppText';
+import { layoutStyles } from './layoutStyles';
+import type { SingleChoiceProps } from './singleChoice';
+import { Touchable } from './Touchable';
+
+interface ChipGroupProps<Value> extends SingleChoiceProps<Value> {
+    /** Keeps the chips on one line that scrolls across the parent's padding. */
+    isScrollable?: boolean;
+}
+
+export function ChipGroup<Value extends string>({
+    label,
+    options,
+    value,
+    onChange,
+    isScrollable,
+}: ChipGroupProps<Value>): ReactElement {
+    const styles = useStyles();
+    const chips = (
+        <View
+            role="radiogroup"
+            aria-label={label}
+            style={isScrollable ? layoutStyles.row : layoutStyles.wrappingRow}
+        >
+            {options.map((option) => {
+                const isSelected = option.value === value;
+                return (
+                    <Touchable
+                        key={option.value}
+                        role="radio"
+                        aria-label={option.label}
+                        aria-checked={isSelected}
+                        onPress={() => onChange(option.value)}
+                        style={[styles.chip, isSelected && styles.selectedChip]}
+                    >
+                        <AppText variant="label" color={isSelected ? 'accentForeground' : 'text'}>
+                            {option.label}
+                        </AppText>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+    if (!isScrollable) {
+        return chips;
+    }
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.scrollContent}
+        >
+            {chips}
+        </ScrollView>
+    );
+}
+
+const useStyles = defineStyles((palette) => ({
+    chip: {
+        maxWidth: '100%',
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: SPACE.lg,
+        borderRadius: RADIUS.sheet,
+        backgroundColor: palette.surfaceRaised,
+    },
+    selectedChip: { backgroundColor: palette.accent },
+    scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_GUTTER },
+    scrollContent: { paddingHorizontal: SCREEN_GUTTER },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH_TARGET, type ColorRole } from '../../theme';
+import { AppText } from './AppText';
+import { layoutStyles } from './layoutStyles';
+
+interface SectionHeaderProps {
+    title: string;
+    color?: ColorRole;
+    action?: ReactNode;
+}
+
+export function SectionHeader({
+    title,
+    color = 'textMuted',
+    action,
+}: SectionHeaderProps): ReactElement {
+    return (
+        <View style={[layoutStyles.spreadRow, styles.header]}>
+            <AppText role="heading" variant="overline" color={color} style={layoutStyles.shrink}>
+                {title}
+            </AppText>
+            {action}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    // The action's touch target extends into the gaps between cards.
+    header: { minHeight: TOUCH_TARGET.regular, marginTop: -SPACE.xs, marginBottom: -SPACE.md },
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+    defineStyles,
+    LIMITED_FONT_SCALE,
+    RADIUS,
+    SPACE,
+    TOUCH_TARGET,
+    usePalette,
+    type ColorRole,
+} from '../../theme';
+import { AppText } from './AppText';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { FieldError } from './FieldError';
+import { LabeledControl } from './LabeledControl';
+
+export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
+    /** The visible label, and the accessibility label unless `aria-label` is given. */
+    label?: string;
+    suffix?: string;
+    error?: string | null;
+    /** Marks the field without a message, for an error that is shown elsewhere. */
+    isInvalid?: boolean;
+    backgroundColor?: ColorRole;
+    style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+    label,
+    suffix,
+    error,
+    isInvalid = Boolean(error),
+    backgroundColor = 'surfaceRaised',
+    style,
+    onBlur,
+    ...inputProps
+}: TextFieldProps): ReactElement {
+    const styles = useStyles();
+    const palette = usePalette();
+    const [isFocused, setIsFocused] = useState(false);
+    return (
+        <LabeledControl label={label} style={style}>
+            <View
+                style={[
+                    styles.box,
+                    { backgroundColor: palette[backgroundColor] },
+                    isFocused && styles.focusedBox,
+                    isInvalid && styles.invalidBox,
+                ]}
+            >
+                <AppTextInput
+                    aria-label={label}
+                    onFocus={() => setIsFocused(true)}
+                    onBlur={(event) => {
+                        setIsFocused(false);
+                        onBlur?.(event);
+                    }}
+                    style={[
+                        styles.input,
+                        inputProps.variant === 'heading' && styles.largeInput,
+                        inputProps.multiline && styles.multilineInput,
+                    ]}
+                    {...inputProps}
+                />
+                {suffix ? (
+                    <AppText
+                        variant="label"
+                        color="textMuted"
+                        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                    >
+                        {suffix}
+                    </AppText>
+                ) : null}
+            </View>
+            <FieldError message={error} />
+        </LabeledControl>
+    );
+}
+
+const useStyles = defineStyles((palette) => ({
+    box: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingRight: SPACE.md,
+        borderWidth: 2,
+        borderColor: 'transparent',
+        borderRadius: RADIUS.input,
+    },
+    focusedBox: { borderColor: palette.accentText },
+    invalidBox: { borderColor: palette.danger },
+    input: { flex: 1, minHeight: TOUCH_TARGET.regular, paddingLeft: SPACE.md },
+    largeInput: { minHeight: TOUCH_TARGET.large },
+    multilineInput: {
+        minHeight: 96,
+        paddingTop: SPACE.md,
+        paddingBottom: SPACE.md,
+        textAlignVertical: 'top',
+    },
+}));

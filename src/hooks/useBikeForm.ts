@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import type { z } from 'zod';
+import type { BikeSpec } from '../models/bike';
+import {
+    createBikeFormSchema,
+    createBikeFormValues,
+    NEW_BIKE_SPEC,
+    type BikeFormValues,
+} from '../models/bikeForm';
+import { canRemoveShock, HARDTAIL_REFUSAL } from '../models/operations/bikeOperations';
+import { describeBikeRecords, findBikeSpec } from '../models/queries/bikeEditQueries';
+import type { GarageNavigation } from '../navigation/types';
+import { useActions, useServices } from './useAppContext';
+import { useCollections } from './useCollections';
+import { useConfirmedDelete } from './useConfirmedDelete';
+import { useDialog } from './useDialog';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useSubmit } from './useSubmit';
+
+export interface BikeForm {
+    bikeId: string;
+    control: Control<BikeFormValues, unknown, BikeSpec>;
+    schema: z.ZodType<BikeSpec, BikeFormValues>;
+    hasErrors: boolean;
+    shouldAddToTimeline: boolean;
+    setShouldAddToTimeline: (shouldAddToTimeline: boolean) => void;
+    setFrameType: (frameType: BikeFormValues['frameType']) => void;
+    saveBike: () => void;
+    requestDelete: () => void;
+}
+
+/** Edits the bike `editedBikeId`, or a new bike if it is omitted. */
+export function useBikeForm(editedBikeId?: string): BikeForm {
+    const navigation = useNavigation<GarageNavigation>();
+    const actions = useActions();
+    const { generateId } = useServices();
+    const showDialog = useDialog();
+    const confirmDelete = useConfirmedDelete();
+    const collections = useCollections();
+    const { lengthUnit } = collections.prefs;
+
+    const [bikeId] = useState(() => editedBikeId ?? generateId());
+    const [initialSpec] = useState(() => findBikeSpec(collections, bikeId) ?? NEW_BIKE_SPEC);
+    const [schema] = useState(() => createBikeFormSchema(initialSpec, lengthUnit));
+    const [shouldAddToTimeline, setShouldAddToTimeline] = useState(true);
+    const { control, formState, handleSubmit, setValue, trigger } = useForm({
+        mode: 'onChange',
+        resolver: zodResolver(schema),
+        defaultValues: createBikeFormValues(initialSpec, lengthUnit),
+    });
+    const { allowExit } = useDiscardGuard(formState.isDirty);
+
+    const { submit: saveBike } = useSubmit<[]>(
+        handleSubmit(async (spec) => {
+            await actions.saveBike({ ...spec, bikeId, shouldAddToTimeline });
+            allowExit();
+            navigation.popTo('BikeDetail', { bikeId });
+        }),
+    );
+
+    function setFrameType(frameType: BikeFormValues['frameType']): void {
+        if (frameType === 'hardtail' && !canRemoveShock(collections, bikeId)) {
+            showDialog({
+                title: 'This bike has a shock',
+                message: HARDTAIL_REFUSAL,
+                dismissLabel: 'OK',
+            });
+            return;
+        }
+        setValue('frameType', frameType, { shouldDirty: true });
+        void trigger('shock');
+    }
+
+    function requestDelete(): void {
+        confirmDelete({
+            title: 'Delete this bike?',
+            message: `${initialSpec.name} and everything recorded for it will be removed from this phone.`,
+            details: describeBikeRecords(collections, bikeId),
+            onDelete: async () => {
+                await actions.deleteBike(bikeId);
+                allowExit();
+                navigation.popToTop();
+            },
+        });
+    }
+
+    const hasErrors = Object.keys(formState.errors).length > 0;
+    return {
+        bikeId,
+        control,
+        schema,
+        hasErrors,
+        shouldAddToTimeline,
+        setShouldAddToTimeline,
+        setFrameType,
+        saveBike,
+        requestDelete,
+    };
+}

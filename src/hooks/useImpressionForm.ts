@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { notesSchema } from '../models/fieldSchemas';
+import type { Run } from '../models/run';
+import { useActions } from './useAppContext';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useSubmit } from './useSubmit';
+
+export interface ImpressionForm {
+    text: string;
+    error: string | undefined;
+    hasEdits: boolean;
+    setText: (text: string) => void;
+    saveImpression: () => void;
+    allowExit: () => void;
+}
+
+export function useImpressionForm(run: Run): ImpressionForm {
+    const { setRunImpression } = useActions();
+    const [text, setText] = useState(run.impression);
+    const error = notesSchema.safeParse(text).error?.issues[0]?.message;
+    const hasEdits = text.trim() !== run.impression;
+    const { allowExit } = useDiscardGuard(hasEdits);
+
+    const { submit: saveImpression } = useSubmit(async () => {
+        if (!error) {
+            await setRunImpression({ runId: run.id, impression: text });
+            Keyboard.dismiss();
+        }
+    });
+
+    return { text, error, hasEdits, setText, saveImpression, allowExit };
+}

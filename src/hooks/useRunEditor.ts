@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { getRunEditorSource, type RunEditorSource } from '../models/queries/runEditorQueries';
+import { getRecord } from '../models/records';
+import { areSetupsEqual } from '../models/setupChanges';
+import type { GarageNavigation } from '../navigation/types';
+import { useActions, useServices } from './useAppContext';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useRunDraft } from './useRunDraft';
+import type { SessionView } from './useSession';
+import { useSetupEditor, type SetupEditor } from './useSetupEditor';
+import { useSubmit } from './useSubmit';
+
+interface RunEditor extends Pick<RunEditorSource, 'lastChangedField' | 'position'> {
+    editor: SetupEditor;
+    saveRun: () => void;
+}
+
+/** Edits the run `runId`, or a new run of the session if `runId` is omitted. */
+export function useRunEditor(
+    { collections, session, baseline, runs }: SessionView,
+    runId?: string,
+): RunEditor {
+    const navigation = useNavigation<GarageNavigation>();
+    const actions = useActions();
+    const { generateId, haptics } = useServices();
+    const { fields, prefilledSetup, lastChangedField, position } = getRunEditorSource(
+        collections,
+        session,
+        runId,
+    );
+    const { runDraft, setups } = collections;
+    const [initialValues] = useState(
+        !runId && runDraft?.sessionId === session.id ? runDraft.values : prefilledSetup,
+    );
+    const editor = useSetupEditor({
+        fields,
+        initialValues,
+        referenceSetups: [
+            position.previousSetup,
+            baseline,
+            ...runs.map(({ setupId }) => getRecord(setups, setupId)),
+        ],
+    });
+    const { values, invalidFields } = editor;
+    const hasEdits = !areSetupsEqual(fields, prefilledSetup, values);
+
+    async function commitAndExit(): Promise<void> {
+        if (runId && session.state === 'open') {
+            await actions.editRun({ runId, values });
+            allowExit();
+            navigation.goBack();
+            return;
+        }
+        const sessionId = session.state === 'open' ? session.id : generateId();
+        if (session.state === 'open') {
+            await actions.addRun({ sessionId, values });
+        } else {
+            await actions.addRunToNewSession({ closedSessionId: session.id, sessionId, values });
+        }
+        allowExit();
+        navigation.popTo('Session', { sessionId });
+    }
+
+    const { submit: saveRun, isSubmitting } = useSubmit(async () => {
+        if (invalidFields.length === 0) {
+            await commitAndExit();
+            haptics.playSuccess();
+        }
+    });
+    const { discardDraft } = useRunDraft({
+        sessionId: session.id,
+        values,
+        hasEdits,
+        isEnabled: !runId && !isSubmitting,
+    });
+    const { allowExit } = useDiscardGuard(hasEdits || invalidFields.length > 0, discardDraft);
+
+    return { editor, lastChangedField, position, saveRun };
+}

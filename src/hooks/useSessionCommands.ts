@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { GarageNavigation } from '../navigation/types';
+import { formatCount } from '../utils/text';
+import { useActions } from './useAppContext';
+import { useConfirmedDelete } from './useConfirmedDelete';
+import { useDialog } from './useDialog';
+import type { SessionView } from './useSession';
+import { useSubmit } from './useSubmit';
+
+interface SessionCommands {
+    requestEnd: () => void;
+    requestDelete: () => void;
+}
+
+export function useSessionCommands({ session, runs }: SessionView): SessionCommands {
+    const navigation = useNavigation<GarageNavigation>();
+    const actions = useActions();
+    const showDialog = useDialog();
+    const confirmDelete = useConfirmedDelete();
+
+    const { submit: endSession } = useSubmit(async () => {
+        await actions.endSession(session.id);
+        navigation.navigate('SessionSummary', { sessionId: session.id });
+    });
+
+    return {
+        requestEnd: () =>
+            showDialog({
+                title: 'End this session?',
+                message:
+                    'You can still rate, compare and promote its runs, but not add or edit them.',
+                actions: [{ label: 'End session', variant: 'primary', onPress: endSession }],
+            }),
+        requestDelete: () =>
+            confirmDelete({
+                title: 'Delete this session?',
+                message: `The session and its ${formatCount(runs.length, 'run')} will be removed. Baselines and sag readings stay.`,
+                onDelete: async () => {
+                    await actions.deleteSession(session.id);
+                    navigation.goBack();
+                },
+            }),
+    };
+}

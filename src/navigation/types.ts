@@ -1,0 +1,57 @@
+import type {
+    NativeStackNavigationProp,
+    NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+type PlateRoutes = {
+    Plate: { plateId: number };
+};
+
+export type GarageRoutes = PlateRoutes & {
+    Garage: undefined;
+    BikeForm: { bikeId?: string };
+    BikeDetail: { bikeId: string };
+    Sag: { bikeId: string };
+    SagHistory: { bikeId: string };
+    ConditionEditor: { bikeId: string; conditionId?: string; shouldStartSession?: boolean };
+    SavedSetups: { bikeId: string };
+    SessionList: { bikeId: string };
+    Session: { sessionId: string };
+    SessionSummary: { sessionId: string };
+    RunEditor: { sessionId: string; runId?: string };
+    Run: { runId: string };
+    /** The runs of `firstSessionId` are listed first. */
+    RunSelection: { bikeId: string; firstSessionId?: string };
+    RunComparison: { bikeId: string; runIds: string[] };
+    Timeline: { bikeId: string };
+    EventForm: { bikeId: string; eventId?: string };
+    Photo: { uri: string };
+};
+
+export type ReferenceRoutes = PlateRoutes & {
+    Reference: undefined;
+};
+
+export type SettingsRoutes = {
+    Settings: undefined;
+    About: undefined;
+};
+
+export type TabRoutes = {
+    GarageTab: undefined;
+    ReferenceTab: undefined;
+    SettingsTab: undefined;
+};
+
+export type GarageNavigation = NativeStackNavigationProp<GarageRoutes>;
+
+export type GarageScreenProps<Name extends keyof GarageRoutes> = NativeStackScreenProps<
+    GarageRoutes,
+    Name
+>;
+
+export type ReferenceScreenProps = NativeStackScreenProps<ReferenceRoutes, 'Reference'>;
+
+export type PlateScreenProps = NativeStackScreenProps<PlateRoutes, 'Plate'>;
+
+export type SettingsScreenProps = NativeStackScreenProps<SettingsRoutes, 'Settings'>;
