@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SCREEN_GUTTER, SPACE } from '../../theme';
+import { AppText } from '../common/AppText';
+import { layoutStyles } from '../common/layoutStyles';
+
+const LABEL_WIDTH = 96;
+const MIN_CELL_WIDTH = 54;
+const CARD_INSET = 2 * (SCREEN_GUTTER + SPACE.lg);
+
+interface TableRowProps {
+    label?: string;
+    cells: ReactNode[];
+    /** Spoken in place of the label and the cells. */
+    summary: string;
+}
+
+/** Puts the label above the cells when it does not fit beside them. */
+export function TableRow({ label, cells, summary }: TableRowProps): ReactElement {
+    const { width, fontScale } = useWindowDimensions();
+    const isInline =
+        (LABEL_WIDTH + cells.length * MIN_CELL_WIDTH) * fontScale <= width - CARD_INSET;
+    return (
+        <View accessible role="group" aria-label={summary} style={isInline && styles.row}>
+            <View style={isInline && { width: LABEL_WIDTH * fontScale }}>
+                {label ? (
+                    <AppText variant={isInline ? 'bodySmall' : 'caption'} color="textMuted">
+                        {label}
+                    </AppText>
+                ) : null}
+            </View>
+            <View style={[styles.row, isInline && layoutStyles.fill]}>
+                {cells.map((cell, columnIndex) => (
+                    <View key={columnIndex} style={styles.cell}>
+                        {cell}
+                    </View>
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    cell: { flex: 1, alignItems: 'center' },
+});

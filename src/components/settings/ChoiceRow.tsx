@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import type { IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { layoutStyles } from '../common/layoutStyles';
+import { SegmentedControl } from '../common/SegmentedControl';
+import type { SingleChoiceProps } from '../common/singleChoice';
+
+interface ChoiceRowProps<Value> extends SingleChoiceProps<Value> {
+    icon: IconName;
+}
+
+export function ChoiceRow<Value extends string>({
+    icon,
+    ...choiceProps
+}: ChoiceRowProps<Value>): ReactElement {
+    return (
+        <Card style={[layoutStyles.wrappingRow, styles.row]}>
+            <View style={styles.title}>
+                <IconTile icon={icon} />
+                <AppText variant="bodyStrong" aria-hidden>
+                    {choiceProps.label}
+                </AppText>
+            </View>
+            <View style={styles.control}>
+                <SegmentedControl {...choiceProps} />
+            </View>
+        </Card>
+    );
+}
+
+// The title takes the spare width of a shared line; a wrapped control fills its own line.
+const styles = StyleSheet.create({
+    row: { padding: SPACE.md, paddingVertical: SPACE.sm },
+    title: { flexGrow: 100, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    control: { flexGrow: 1, maxWidth: '100%' },
+});

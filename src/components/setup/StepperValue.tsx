@@ -1,0 +1,88 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import type { FieldControl } from '../../hooks/useSetupEditor';
+import { formatFieldValue, formatValueCaption, type SetupField } from '../../models/setupFields';
+import { isTypedField } from '../../models/setupInput';
+import { TOUCH_TARGET, type ColorRole } from '../../theme';
+import { capitalizeText, UNSET_TEXT } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { AppTextInput, DECIMAL_INPUT_PROPS } from '../common/AppTextInput';
+
+interface StepperValueProps {
+    field: SetupField;
+    control: FieldControl;
+    /** For example `fork LSC`. */
+    spokenName: string;
+    color: ColorRole;
+}
+
+export function StepperValue({
+    field,
+    control,
+    spokenName,
+    color,
+}: StepperValueProps): ReactElement {
+    const label = capitalizeText(spokenName);
+    const caption = formatValueCaption(field);
+    const valueText = formatFieldValue(field, control.value);
+    const spokenValue = control.value === null ? 'not set' : `${valueText} ${caption}`;
+
+    const announcedValueRef = useRef(spokenValue);
+    useEffect(() => {
+        if (announcedValueRef.current !== spokenValue) {
+            announcedValueRef.current = spokenValue;
+            AccessibilityInfo.announceForAccessibility(spokenValue);
+        }
+    }, [spokenValue]);
+
+    const captionText = (
+        <AppText variant="caption" color="textMuted" isCentered>
+            {caption}
+        </AppText>
+    );
+    if (isTypedField(field)) {
+        return (
+            <View style={styles.value}>
+                <AppTextInput
+                    {...DECIMAL_INPUT_PROPS}
+                    aria-label={label}
+                    variant={control.text.length > 3 ? 'heading' : 'title'}
+                    color={color}
+                    maxFontSizeMultiplier={1}
+                    placeholder={UNSET_TEXT}
+                    value={control.text}
+                    onChangeText={control.setText}
+                    style={styles.input}
+                />
+                {captionText}
+            </View>
+        );
+    }
+    return (
+        <Pressable
+            role="group"
+            aria-label={`${label}, ${spokenValue}`}
+            tabIndex={-1}
+            onLongPress={() => control.setText('')}
+            style={styles.value}
+        >
+            <AppText variant="title" color={color} isNumeric isCentered style={styles.number}>
+                {valueText}
+            </AppText>
+            {captionText}
+        </Pressable>
+    );
+}
+
+const VALUE_WIDTH = 76;
+
+const styles = StyleSheet.create({
+    value: { minWidth: VALUE_WIDTH, flexGrow: 1, alignItems: 'center' },
+    input: {
+        width: VALUE_WIDTH,
+        height: TOUCH_TARGET.regular,
+        marginVertical: -4,
+        textAlign: 'center',
+    },
+    number: { marginVertical: -2 },
+});

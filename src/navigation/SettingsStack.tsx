@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { STACK_DEFAULTS } from './stackDefaults';
+import type { SettingsRoutes } from './types';
+
+const Stack = createNativeStackNavigator<SettingsRoutes>();
+
+export function SettingsStack(): ReactElement {
+    return (
+        <Stack.Navigator {...STACK_DEFAULTS}>
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Navigator>
+    );
+}

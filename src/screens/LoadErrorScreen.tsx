@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { ScreenLayout } from '../components/common/ScreenLayout';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { useActions } from '../hooks/useAppContext';
+import { useNotebookSelector } from '../hooks/useCollections';
+import { useSubmit } from '../hooks/useSubmit';
+import { StorageLoadError } from '../services/storage/storageLoadError';
+
+export function LoadErrorScreen(): ReactElement {
+    const loadError = useNotebookSelector((state) => state.loadError);
+    const { submit: reload, isSubmitting } = useSubmit(useActions().loadNotebook);
+    const isNewerFormat =
+        loadError instanceof StorageLoadError && loadError.reason === 'newerFormat';
+    return (
+        <ScreenLayout footer={<Button label="Try again" isBusy={isSubmitting} onPress={reload} />}>
+            <ScrollContent>
+                <EmptyState
+                    icon="report-problem"
+                    title="Your notebook didn’t open"
+                    message={
+                        isNewerFormat
+                            ? 'It was saved by a newer version of Stanchion. Update the app to open it. Nothing has been changed.'
+                            : 'The records on this phone could not be read. Nothing has been changed or deleted.'
+                    }
+                />
+            </ScrollContent>
+        </ScreenLayout>
+    );
+}
