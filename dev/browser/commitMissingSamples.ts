@@ -1,4 +1,5 @@
 import { EMPTY_COLLECTIONS, type Collections } from '../../src/models/collections';
+import { collectIds } from '../../src/models/records';
 import type { Repository } from '../../src/services/types';
 
 /** Adds each bike of `sample` whose id is not stored, with its records. Stored data is kept. */
@@ -34,8 +35,4 @@ export async function commitMissingSamples(
         serviceEvents: [...stored.serviceEvents, ...sample.serviceEvents.filter(isMissing)],
         prefs: stored.prefs,
     });
-}
-
-function collectIds(records: readonly { id: string }[]): Set<string> {
-    return new Set(records.map((record) => record.id));
 }

@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+    const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+    const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+        directories.map((directory) => path.join(directory, name)),
+    );
+    const executablePath =
+        process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+    if (!executablePath) {
+        throw new Error(
+            `Chromium not found: set CHROMIUM_PATH, or add one of ${EXECUTABLE_NAMES.join(', ')} to PATH`,
+        );
+    }
+    return executablePath;
+}
