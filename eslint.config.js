@@ -16,7 +16,7 @@ const LAYERS = [
     'navigation',
 ];
 const APP_FILES = ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'];
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'playwright.config.ts'];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NETWORK_MESSAGE = 'The app makes no network calls.';
 const HERMES_MESSAGE = 'Hermes does not implement this API.';

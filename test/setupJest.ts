@@ -22,3 +22,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+beforeEach(() => {
+    jest.spyOn(console, 'warn').mockClear();
+    jest.spyOn(console, 'error').mockClear();
+});
+
+afterEach(() => {
+    expect(console.warn).not.toHaveBeenCalled();
+    expect(console.error).not.toHaveBeenCalled();
+});

@@ -90,3 +90,7 @@ export async function selectRuns(page: Page, ...runIndexes: number[]) {
             .click();
     }
 }
+
+export async function openTab(page: Page, name: string) {
+    await page.getByRole('tab', { name }).click();
+}

@@ -1,4 +1,5 @@
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_500Medium_Italic } from '@expo-google-fonts/plus-jakarta-sans/500Medium_Italic';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
@@ -13,6 +14,7 @@ import { useNotebookSelector } from './useCollections';
 const FONT_ASSETS = {
     ...MaterialIcons.font,
     [FONT_FAMILY.medium]: PlusJakartaSans_500Medium,
+    [FONT_FAMILY.italic]: PlusJakartaSans_500Medium_Italic,
     [FONT_FAMILY.bold]: PlusJakartaSans_700Bold,
     [FONT_FAMILY.extraBold]: PlusJakartaSans_800ExtraBold,
 };

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { RunDraft } from '../models/runDraft';
 import { useActions } from './useAppContext';
 import { useAppStateChange } from './useAppStateChange';
@@ -7,21 +7,30 @@ const DRAFT_DELAY_MS = 1_000;
 
 interface RunDraftOptions extends RunDraft {
     hasEdits: boolean;
-    /** False while the run is being saved, because a later write would restore its draft. */
     isEnabled: boolean;
+}
+
+interface RunDraftControls {
+    discardDraft: () => void;
+    /** Stops writing unless `commit` fails, because a later write would restore a saved run's draft. */
+    suspendWrites: (commit: Promise<void>) => Promise<void>;
 }
 
 // The editor still holds the values, and Save reports a storage failure.
 const ignoreError = (): void => undefined;
 
 /** Keeps the stored draft equal to the editor's unsaved values. */
-export function useRunDraft({ sessionId, values, hasEdits, isEnabled }: RunDraftOptions): {
-    discardDraft: () => void;
-} {
+export function useRunDraft({
+    sessionId,
+    values,
+    hasEdits,
+    isEnabled,
+}: RunDraftOptions): RunDraftControls {
     const { saveRunDraft, discardRunDraft } = useActions();
+    const isSuspendedRef = useRef(false);
 
     function writeDraft(): void {
-        if (isEnabled && hasEdits) {
+        if (isEnabled && hasEdits && !isSuspendedRef.current) {
             saveRunDraft({ sessionId, values }).catch(ignoreError);
         }
     }
@@ -29,6 +38,16 @@ export function useRunDraft({ sessionId, values, hasEdits, isEnabled }: RunDraft
     function discardDraft(): void {
         if (isEnabled) {
             discardRunDraft(sessionId).catch(ignoreError);
+        }
+    }
+
+    async function suspendWrites(commit: Promise<void>): Promise<void> {
+        isSuspendedRef.current = true;
+        try {
+            await commit;
+        } catch (error) {
+            isSuspendedRef.current = false;
+            throw error;
         }
     }
 
@@ -50,5 +69,5 @@ export function useRunDraft({ sessionId, values, hasEdits, isEnabled }: RunDraft
         }
     });
 
-    return { discardDraft };
+    return { discardDraft, suspendWrites };
 }

@@ -44,37 +44,31 @@ export function useRunEditor(
     });
     const { values, invalidFields } = editor;
     const hasEdits = !areSetupsEqual(fields, prefilledSetup, values);
+    const draft = useRunDraft({ sessionId: session.id, values, hasEdits, isEnabled: !runId });
+    const { allowExit } = useDiscardGuard(hasEdits || invalidFields.length > 0, draft.discardDraft);
+    const isOpen = session.state === 'open';
 
-    async function commitAndExit(): Promise<void> {
-        if (runId && session.state === 'open') {
-            await actions.editRun({ runId, values });
-            allowExit();
-            navigation.goBack();
-            return;
+    function commitRun(sessionId: string): Promise<void> {
+        if (!isOpen) {
+            return actions.addRunToNewSession({ closedSessionId: session.id, sessionId, values });
         }
-        const sessionId = session.state === 'open' ? session.id : generateId();
-        if (session.state === 'open') {
-            await actions.addRun({ sessionId, values });
-        } else {
-            await actions.addRunToNewSession({ closedSessionId: session.id, sessionId, values });
-        }
-        allowExit();
-        navigation.popTo('Session', { sessionId });
+        return runId ? actions.editRun({ runId, values }) : actions.addRun({ sessionId, values });
     }
 
-    const { submit: saveRun, isSubmitting } = useSubmit(async () => {
-        if (invalidFields.length === 0) {
-            await commitAndExit();
-            haptics.playSuccess();
+    const { submit: saveRun } = useSubmit(async () => {
+        if (invalidFields.length > 0) {
+            return;
+        }
+        const sessionId = isOpen ? session.id : generateId();
+        await draft.suspendWrites(commitRun(sessionId));
+        haptics.playSuccess();
+        allowExit();
+        if (runId && isOpen) {
+            navigation.goBack();
+        } else {
+            navigation.popTo('Session', { sessionId });
         }
     });
-    const { discardDraft } = useRunDraft({
-        sessionId: session.id,
-        values,
-        hasEdits,
-        isEnabled: !runId && !isSubmitting,
-    });
-    const { allowExit } = useDiscardGuard(hasEdits || invalidFields.length > 0, discardDraft);
 
     return { editor, lastChangedField, position, saveRun };
 }

@@ -4,6 +4,7 @@ import { BikeDetailScreen } from '../screens/BikeDetailScreen';
 import { BikeFormScreen } from '../screens/BikeFormScreen';
 import { ConditionEditorScreen } from '../screens/ConditionEditorScreen';
 import { GarageScreen } from '../screens/GarageScreen';
+import { PlateScreen } from '../screens/PlateScreen';
 import { RunComparisonScreen } from '../screens/RunComparisonScreen';
 import { RunEditorScreen } from '../screens/RunEditorScreen';
 import { RunScreen } from '../screens/RunScreen';
@@ -36,6 +37,7 @@ export function GarageStack(): ReactElement {
             <Stack.Screen name="Run" component={RunScreen} />
             <Stack.Screen name="RunSelection" component={RunSelectionScreen} />
             <Stack.Screen name="RunComparison" component={RunComparisonScreen} />
+            <Stack.Screen name="Plate" component={PlateScreen} />
         </Stack.Navigator>
     );
 }

@@ -7,6 +7,7 @@ import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { LoadErrorScreen } from '../screens/LoadErrorScreen';
 import { useColorMode, usePalette } from '../theme';
 import { GarageStack } from './GarageStack';
+import { ReferenceStack } from './ReferenceStack';
 import { SettingsStack } from './SettingsStack';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './types';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactElement | null {
                 tabBar={(props) => <TabBar {...props} />}
             >
                 <Tabs.Screen name="GarageTab" component={GarageStack} />
+                <Tabs.Screen name="ReferenceTab" component={ReferenceStack} />
                 <Tabs.Screen name="SettingsTab" component={SettingsStack} />
             </Tabs.Navigator>
         </NavigationContainer>

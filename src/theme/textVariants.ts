@@ -2,6 +2,7 @@ import type { TextStyle } from 'react-native';
 
 export const FONT_FAMILY = {
     medium: 'PlusJakartaSans_500Medium',
+    italic: 'PlusJakartaSans_500Medium_Italic',
     bold: 'PlusJakartaSans_700Bold',
     extraBold: 'PlusJakartaSans_800ExtraBold',
 } as const;
