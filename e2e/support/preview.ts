@@ -72,7 +72,9 @@ export async function selectOption(page: Page, name: string | RegExp) {
 
 export async function fillFields(page: Page, textByLabel: Record<string, string>) {
     for (const [name, text] of Object.entries(textByLabel)) {
-        await page.getByRole('textbox', { name, exact: true }).fill(text);
+        const field = page.getByRole('textbox', { name, exact: true });
+        await field.click();
+        await field.fill(text);
     }
 }
 

@@ -92,7 +92,7 @@ export function SessionScreen({ navigation, route }: GarageScreenProps<'Session'
                             <EmptyState
                                 icon="flag"
                                 title="Ready for run 1"
-                                message="Ride the baseline as it is, or change one thing."
+                                message="Ride the baseline as it is, or change one thing and see how it feels."
                             />
                         ) : (
                             <EmptyState

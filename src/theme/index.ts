@@ -1,4 +1,5 @@
 export * from './colorMode';
 export * from './colors';
+export * from './fontScale';
 export * from './metrics';
 export * from './textVariants';

@@ -2,6 +2,9 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const SCREEN_GUTTER = SPACE.lg;
 
+/** From the edge of the screen to the content of a card, including the card's border. */
+export const CARD_CONTENT_INSET = SCREEN_GUTTER + SPACE.lg + 1;
+
 export const RADIUS = { input: 12, card: 16, button: 20, sheet: 24, pill: 999 } as const;
 
 /** Minimum touch target sizes in points; `large` is for controls that are operated in gloves. */

@@ -28,12 +28,3 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
-
-/** For text that is already large, and for labels in bars of fixed width. */
-export const LIMITED_FONT_SCALE = 1.3;
-
-const MAX_FONT_SCALE = 2;
-
-export function getMaxFontScale(fontSize: number): number {
-    return fontSize >= TEXT_VARIANTS.heading.fontSize ? LIMITED_FONT_SCALE : MAX_FONT_SCALE;
-}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import type { BikeForm } from '../../hooks/useBikeForm';
+import { BikeDrawing } from '../bike/BikeDrawing';
 import { ChipGroup } from '../common/ChipGroup';
 import { FormTextField } from '../common/FormTextField';
 import { LabeledControl } from '../common/LabeledControl';
@@ -15,10 +16,17 @@ const FRAME_OPTIONS = [
 
 export function FrameFields({ form }: { form: BikeForm }): ReactElement {
     const { control } = form;
-    const frameType = useWatch({ control, name: 'frameType' });
+    const [frameType, shockSpringType] = useWatch({
+        control,
+        name: ['frameType', 'shock.springType'],
+    });
     const { field: wheelSize } = useController({ control, name: 'wheelSize' });
     return (
         <>
+            <BikeDrawing
+                shockSpringType={frameType === 'hardtail' ? null : shockSpringType}
+                maxWidth={190}
+            />
             <FormTextField
                 control={control}
                 name="name"

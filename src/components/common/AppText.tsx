@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
-    getMaxFontScale,
     TEXT_VARIANTS,
+    useMaxFontScale,
     usePalette,
     type ColorRole,
     type TextVariant,
@@ -25,9 +25,10 @@ export function AppText({
     ...textProps
 }: AppTextProps): ReactElement {
     const palette = usePalette();
+    const maxFontScale = useMaxFontScale(TEXT_VARIANTS[variant].fontSize);
     return (
         <Text
-            maxFontSizeMultiplier={getMaxFontScale(TEXT_VARIANTS[variant].fontSize)}
+            maxFontSizeMultiplier={maxFontScale}
             style={[
                 styles[variant],
                 { color: palette[color] },

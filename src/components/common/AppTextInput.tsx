@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import {
-    getMaxFontScale,
     TEXT_VARIANTS,
     useColorMode,
+    useMaxFontScale,
     usePalette,
     type ColorRole,
     type TextVariant,
@@ -19,7 +19,8 @@ export interface AppTextInputProps extends TextInputProps {
 export const DECIMAL_INPUT_PROPS = {
     inputMode: 'decimal',
     returnKeyType: 'done',
-    selectTextOnFocus: true,
+    // Android selects again at the next layout pass, so the second digit would replace the first.
+    selectTextOnFocus: Platform.OS !== 'android',
 } satisfies TextInputProps;
 
 export function AppTextInput({
@@ -32,11 +33,12 @@ export function AppTextInput({
     const colorMode = useColorMode();
     // lineHeight is omitted because it misaligns the text of a single-line input on iOS.
     const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
+    const maxFontScale = useMaxFontScale(fontSize);
     return (
         <TextInput
             autoComplete="off"
             keyboardAppearance={colorMode}
-            maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+            maxFontSizeMultiplier={maxFontScale}
             placeholderTextColor={palette.textMuted}
             cursorColor={palette.accentText}
             selectionColor={palette.accentBorder}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LIMITED_FONT_SCALE, SPACE } from '../../theme';
+import { SPACE } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
@@ -43,7 +43,7 @@ export function HeaderTextButton({
 }): ReactElement {
     return (
         <Touchable aria-label={label} onPress={onPress} style={styles.textButton}>
-            <AppText variant="label" color="accentText" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            <AppText variant="label" color="accentText">
                 {label}
             </AppText>
         </Touchable>

@@ -2,7 +2,13 @@ import { createContext, useState, type ReactElement, type ReactNode } from 'reac
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { defineStyles, SCREEN_GUTTER, SPACE } from '../../theme';
+import {
+    defineStyles,
+    FontScaleLimitContext,
+    LIMITED_FONT_SCALE,
+    SCREEN_GUTTER,
+    SPACE,
+} from '../../theme';
 import { layoutStyles } from './layoutStyles';
 
 interface ScreenLayoutProps {
@@ -36,7 +42,7 @@ export function ScreenLayout({
                 aria-hidden={Boolean(sheet)}
                 style={[layoutStyles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}
             >
-                {header}
+                <FontScaleLimitContext value={LIMITED_FONT_SCALE}>{header}</FontScaleLimitContext>
                 <FooterHeightContext value={footer ? footerHeight : 0}>
                     <View style={layoutStyles.fill}>{children}</View>
                 </FooterHeightContext>
@@ -46,7 +52,9 @@ export function ScreenLayout({
                             style={styles.footer}
                             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
                         >
-                            {footer}
+                            <FontScaleLimitContext value={LIMITED_FONT_SCALE}>
+                                {footer}
+                            </FontScaleLimitContext>
                         </View>
                     </KeyboardStickyView>
                 ) : null}

@@ -27,5 +27,10 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
     // The action's touch target extends into the gaps between cards.
-    header: { minHeight: TOUCH_TARGET.regular, marginTop: -SPACE.xs, marginBottom: -SPACE.md },
+    header: {
+        minHeight: TOUCH_TARGET.regular,
+        alignContent: 'center',
+        marginTop: -SPACE.xs,
+        marginBottom: -SPACE.md,
+    },
 });

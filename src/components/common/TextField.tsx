@@ -92,6 +92,7 @@ const useStyles = defineStyles((palette) => ({
     largeInput: { minHeight: TOUCH_TARGET.large },
     multilineInput: {
         minHeight: 96,
+        maxHeight: 240,
         paddingTop: SPACE.md,
         paddingBottom: SPACE.md,
         textAlignVertical: 'top',

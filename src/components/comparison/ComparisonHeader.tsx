@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { RunDetails } from '../../models/queries/runQueries';
 import { formatRunTitle } from '../../models/run';
-import { LIMITED_FONT_SCALE, SCREEN_GUTTER, SPACE } from '../../theme';
+import { CARD_CONTENT_INSET, LIMITED_FONT_SCALE, SPACE } from '../../theme';
 import { formatShortDate, formatTime } from '../../utils/dates';
 import { AppText } from '../common/AppText';
 import { TableRow } from './TableRow';
@@ -44,7 +44,6 @@ export function ComparisonHeader({ columns }: { columns: RunDetails[] }): ReactE
     );
 }
 
-// Aligns with the content of the cards below, which have a 1 pt border.
 const styles = StyleSheet.create({
-    header: { paddingHorizontal: SCREEN_GUTTER + SPACE.lg + 1, paddingBottom: SPACE.xs },
+    header: { paddingHorizontal: CARD_CONTENT_INSET, paddingBottom: SPACE.xs },
 });

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SCREEN_GUTTER, SPACE } from '../../theme';
+import { CARD_CONTENT_INSET, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { layoutStyles } from '../common/layoutStyles';
 
 const LABEL_WIDTH = 96;
 const MIN_CELL_WIDTH = 54;
-const CARD_INSET = 2 * (SCREEN_GUTTER + SPACE.lg);
 
 interface TableRowProps {
     label?: string;
@@ -17,9 +16,10 @@ interface TableRowProps {
 
 /** Puts the label above the cells when it does not fit beside them. */
 export function TableRow({ label, cells, summary }: TableRowProps): ReactElement {
-    const { width, fontScale } = useWindowDimensions();
+    const { width } = useWindowDimensions();
+    const fontScale = useFontScale();
     const isInline =
-        (LABEL_WIDTH + cells.length * MIN_CELL_WIDTH) * fontScale <= width - CARD_INSET;
+        (LABEL_WIDTH + cells.length * MIN_CELL_WIDTH) * fontScale <= width - 2 * CARD_CONTENT_INSET;
     return (
         <View accessible role="group" aria-label={summary} style={isInline && styles.row}>
             <View style={isInline && { width: LABEL_WIDTH * fontScale }}>

@@ -6,7 +6,7 @@ import type { Collections } from '../../models/collections';
 import { END_LABELS, listComponents, type Component } from '../../models/component';
 import { getSuspension } from '../../models/queries/bikeQueries';
 import { getBikeRuns } from '../../models/queries/sessionQueries';
-import { END_COLORS } from '../../theme';
+import { END_COLORS, useFontScale } from '../../theme';
 import { formatRelativeDate } from '../../utils/dates';
 import { formatLength, type LengthUnit } from '../../utils/length';
 import { capitalizeText, joinParts } from '../../utils/text';
@@ -16,6 +16,8 @@ import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { layoutStyles } from '../common/layoutStyles';
 import { Tag } from '../common/Tag';
+
+const MIN_COMPONENT_WIDTH = 115;
 
 interface BikeCardProps {
     collections: Collections;
@@ -44,7 +46,7 @@ export function BikeCard({ collections, bike, onPress }: BikeCardProps): ReactEl
             </View>
             <BikeDrawing shockSpringType={suspension.shock?.springType ?? null} maxWidth={240} />
             <Divider />
-            <View style={layoutStyles.columns}>
+            <View style={[layoutStyles.columns, styles.components]}>
                 {listComponents(suspension).map((component) => (
                     <ComponentSummary
                         key={component.end}
@@ -66,8 +68,9 @@ function ComponentSummary({
 }): ReactElement {
     const { end, model, springType } = component;
     const lengthMm = end === 'fork' ? component.travelMm : component.strokeMm;
+    const fontScale = useFontScale();
     return (
-        <View style={layoutStyles.fill}>
+        <View style={[layoutStyles.fill, { minWidth: MIN_COMPONENT_WIDTH * fontScale }]}>
             <AppText variant="overline" color={END_COLORS[end]}>
                 {joinParts([
                     END_LABELS[end],
@@ -81,4 +84,7 @@ function ComponentSummary({
     );
 }
 
-const styles = StyleSheet.create({ titleRow: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+    titleRow: { alignItems: 'flex-start' },
+    components: { flexWrap: 'wrap' },
+});

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Plate } from '../../models/plate';
-import { LIMITED_FONT_SCALE, SPACE } from '../../theme';
+import { LIMITED_FONT_SCALE, SPACE, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -14,7 +14,7 @@ interface PlateRowProps {
 }
 
 export const PlateRow = memo(function PlateRow({ plate, onOpen }: PlateRowProps): ReactElement {
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     return (
         <Card onPress={() => onOpen(plate.id)} style={styles.row}>
             {fontScale <= LIMITED_FONT_SCALE && <PlateImage plate={plate} isThumbnail />}

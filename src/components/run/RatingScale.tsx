@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_RATING, MIN_RATING, RATING_LABELS, type RatingKey } from '../../models/ratings';
-import { defineStyles, RADIUS, TOUCH_TARGET } from '../../theme';
+import { defineStyles, LIMITED_FONT_SCALE, RADIUS, TOUCH_TARGET } from '../../theme';
 import { createRange } from '../../utils/arrays';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 const RATING_VALUES = createRange(MIN_RATING, MAX_RATING);
+const SCALE_END_LABELS: Record<number, string> = { [MIN_RATING]: 'Poor', [MAX_RATING]: 'Great' };
 const TILE_INSET = 3;
 
 interface RatingScaleProps {
@@ -36,9 +37,20 @@ export function RatingScale({ ratingKey, value, onChange }: RatingScaleProps): R
                                 variant="subheading"
                                 color={isSelected ? 'accentForeground' : 'text'}
                                 isNumeric
+                                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                             >
                                 {rating}
                             </AppText>
+                            {rating in SCALE_END_LABELS && (
+                                <AppText
+                                    variant="caption"
+                                    color={isSelected ? 'accentForeground' : 'textMuted'}
+                                    maxFontSizeMultiplier={1}
+                                    style={styles.endLabel}
+                                >
+                                    {SCALE_END_LABELS[rating]}
+                                </AppText>
+                            )}
                         </View>
                     </Touchable>
                 );
@@ -57,11 +69,12 @@ const useStyles = defineStyles((palette) => ({
     },
     target: { flex: 1, paddingHorizontal: TILE_INSET },
     tile: {
-        minHeight: TOUCH_TARGET.large,
+        minHeight: TOUCH_TARGET.large + 4,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: RADIUS.input,
         backgroundColor: palette.surfaceRaised,
     },
+    endLabel: { position: 'absolute', bottom: 3 },
     selectedTile: { backgroundColor: palette.accent },
 }));

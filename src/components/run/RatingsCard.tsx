@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRateRun } from '../../hooks/useRateRun';
 import { RATING_KEYS, RATING_LABELS } from '../../models/ratings';
 import type { Run } from '../../models/run';
-import { SPACE, TOUCH_TARGET } from '../../theme';
+import { TOUCH_TARGET } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
@@ -39,14 +39,6 @@ export function RatingsCard({ run }: { run: Run }): ReactElement {
                             value={rating}
                             onChange={(value) => rateRun({ runId: run.id, key, value })}
                         />
-                        <View style={[layoutStyles.spreadRow, styles.endLabels]}>
-                            <AppText variant="caption" color="textMuted">
-                                Poor
-                            </AppText>
-                            <AppText variant="caption" color="textMuted">
-                                Great
-                            </AppText>
-                        </View>
                     </View>
                 );
             })}
@@ -57,5 +49,4 @@ export function RatingsCard({ run }: { run: Run }): ReactElement {
 const styles = StyleSheet.create({
     card: { gap: 0 },
     labelRow: { minHeight: TOUCH_TARGET.regular },
-    endLabels: { marginTop: SPACE.xs },
 });

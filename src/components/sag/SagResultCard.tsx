@@ -50,11 +50,9 @@ function EndPercentage({ end, sagPct }: { end: BikeEnd; sagPct: number | null })
             </AppText>
             <AppText variant="display" isNumeric>
                 {sagPct?.toFixed(1) ?? UNSET_TEXT}
-                {sagPct !== null && (
-                    <AppText variant="heading" style={styles.percentSign}>
-                        %
-                    </AppText>
-                )}
+                <AppText variant="heading" style={styles.percentSign}>
+                    {sagPct === null ? ' ' : '%'}
+                </AppText>
             </AppText>
         </View>
     );

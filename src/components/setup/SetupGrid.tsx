@@ -1,100 +1,68 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Collections } from '../../models/collections';
-import { BIKE_ENDS, END_LABELS } from '../../models/component';
+import { END_LABELS, listComponents, type BikeEnd } from '../../models/component';
 import { getSetupFields, getSuspension } from '../../models/queries/bikeQueries';
-import {
-    describeFormerParts,
-    getFieldValue,
-    type Setup,
-    type SetupValues,
-} from '../../models/setup';
-import {
-    filterRecordedFields,
-    filterVisibleFields,
-    hasFlaggedValue,
-    type SetupField,
-} from '../../models/setupFields';
-import { END_COLORS, SCREEN_GUTTER, SPACE } from '../../theme';
-import { chunkItems, groupItems } from '../../utils/arrays';
+import { describeFormerParts, getFieldValue, type Setup } from '../../models/setup';
+import { hasFlaggedValue } from '../../models/setupFields';
+import { CARD_CONTENT_INSET, END_COLORS, SPACE, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
 import { IconNote } from '../common/IconNote';
+import { layoutStyles } from '../common/layoutStyles';
 import { FlaggedValueNote } from './FlaggedValueNote';
+import { groupRecordedFields, type FieldGroup } from './fieldGroups';
 import { SetupValue } from './SetupValue';
 
-const END_LABEL_WIDTH = 50;
-const MIN_COLUMN_WIDTH = 42;
-const CARD_INSET = 2 * (SCREEN_GUTTER + SPACE.lg);
-const KIND_ORDER: SetupField['kind'][] = ['pressure', 'springRate', 'clicks', 'tokens'];
-
-type Column = [heading: string, fields: SetupField[]];
+const END_LABEL_WIDTH = 46;
 
 interface SetupGridProps {
     collections: Collections;
     setup: Setup;
 }
 
-/** A compact table of a setup for a card: one row per end, one column per recorded field. */
+/** A compact table of a setup for a card. It has a row per end if that fits, else a row per field. */
 export function SetupGrid({ collections, setup }: SetupGridProps): ReactElement {
+    const { width } = useWindowDimensions();
+    const fontScale = useFontScale();
+    const suspension = getSuspension(collections, setup.bikeId);
     const fields = getSetupFields(collections, setup.bikeId);
-    const formerPartsNote = describeFormerParts(setup, getSuspension(collections, setup.bikeId));
-    const { width, fontScale } = useWindowDimensions();
-    const labelWidth = END_LABEL_WIDTH * fontScale;
-    const maxColumnCount = Math.max(
-        1,
-        Math.floor((width - CARD_INSET - labelWidth) / (MIN_COLUMN_WIDTH * fontScale)),
-    );
-    const columns = createColumns(fields, setup);
-    const tableCount = Math.ceil(columns.length / maxColumnCount);
-    return (
-        <>
-            {chunkItems(columns, Math.ceil(columns.length / tableCount)).map(
-                (tableColumns, tableIndex) => (
-                    <GridTable
-                        key={tableIndex}
-                        columns={tableColumns}
-                        values={setup}
-                        labelWidth={labelWidth}
-                    />
-                ),
-            )}
-            {hasFlaggedValue(fields, setup) && <FlaggedValueNote />}
-            {formerPartsNote && <IconNote icon="history" text={formerPartsNote} />}
-        </>
-    );
-}
-
-function createColumns(fields: readonly SetupField[], values: SetupValues): Column[] {
-    const sortedFields = filterVisibleFields(fields, [values]).sort(
-        (left, right) => KIND_ORDER.indexOf(left.kind) - KIND_ORDER.indexOf(right.kind),
-    );
-    return [...groupItems(sortedFields, ({ unit, label }) => unit.symbol || label)].filter(
-        ([, columnFields]) => filterRecordedFields(columnFields, [values]).length > 0,
-    );
-}
-
-interface GridTableProps {
-    columns: Column[];
-    values: SetupValues;
-    labelWidth: number;
-}
-
-function GridTable({ columns, values, labelWidth }: GridTableProps): ReactElement {
-    const ends = BIKE_ENDS.filter((end) =>
-        columns.some(([, fields]) => fields.some((field) => field.end === end)),
-    );
+    const groups = groupRecordedFields(fields, setup);
+    const requiredWidth =
+        groups.reduce((sum, { minWidth }) => sum + minWidth, END_LABEL_WIDTH) * fontScale;
+    const Table = requiredWidth <= width - 2 * CARD_CONTENT_INSET ? EndRows : FieldRows;
+    const formerPartsNote = describeFormerParts(setup, suspension);
     return (
         <View style={styles.table}>
-            <View style={[styles.headingRow, { paddingLeft: labelWidth }]} aria-hidden>
-                {columns.map(([heading]) => (
+            <Table
+                ends={listComponents(suspension).map(({ end }) => end)}
+                groups={groups}
+                setup={setup}
+            />
+            {hasFlaggedValue(fields, setup) && <FlaggedValueNote />}
+            {formerPartsNote && <IconNote icon="history" text={formerPartsNote} />}
+        </View>
+    );
+}
+
+interface TableProps {
+    ends: BikeEnd[];
+    groups: FieldGroup[];
+    setup: Setup;
+}
+
+function EndRows({ ends, groups, setup }: TableProps): ReactElement {
+    return (
+        <>
+            <View style={styles.row} aria-hidden>
+                <View style={styles.endLabel} />
+                {groups.map(({ heading, minWidth }) => (
                     <AppText
                         key={heading}
                         variant="captionStrong"
                         color="textMuted"
                         isCentered
-                        numberOfLines={2}
-                        style={styles.cell}
+                        style={{ flex: minWidth }}
                     >
                         {heading}
                     </AppText>
@@ -107,33 +75,80 @@ function GridTable({ columns, values, labelWidth }: GridTableProps): ReactElemen
                         <AppText
                             variant="bodySmall"
                             color={END_COLORS[end]}
-                            style={{ width: labelWidth }}
+                            style={styles.endLabel}
                         >
                             {END_LABELS[end]}
                         </AppText>
-                        {columns.map(([heading, fields]) => {
-                            const field = fields.find((columnField) => columnField.end === end);
-                            return (
-                                <View key={heading} style={styles.cell}>
-                                    {field && (
-                                        <SetupValue
-                                            field={field}
-                                            value={getFieldValue(values, field.key)}
-                                        />
-                                    )}
-                                </View>
-                            );
-                        })}
+                        {groups.map((group) => (
+                            <Cell
+                                key={group.heading}
+                                group={group}
+                                end={end}
+                                setup={setup}
+                                flex={group.minWidth}
+                            />
+                        ))}
                     </View>
                 </Fragment>
             ))}
+        </>
+    );
+}
+
+function FieldRows({ ends, groups, setup }: TableProps): ReactElement {
+    return (
+        <>
+            <View style={styles.row}>
+                <View style={styles.fieldLabel} />
+                {ends.map((end) => (
+                    <AppText
+                        key={end}
+                        variant="captionStrong"
+                        color={END_COLORS[end]}
+                        isCentered
+                        style={layoutStyles.fill}
+                    >
+                        {END_LABELS[end]}
+                    </AppText>
+                ))}
+            </View>
+            {groups.map((group) => (
+                <Fragment key={group.heading}>
+                    <Divider />
+                    <View style={styles.row}>
+                        <AppText variant="bodySmall" color="textMuted" style={styles.fieldLabel}>
+                            {group.heading}
+                        </AppText>
+                        {ends.map((end) => (
+                            <Cell key={end} group={group} end={end} setup={setup} flex={1} />
+                        ))}
+                    </View>
+                </Fragment>
+            ))}
+        </>
+    );
+}
+
+interface CellProps {
+    group: FieldGroup;
+    end: BikeEnd;
+    setup: Setup;
+    flex: number;
+}
+
+function Cell({ group, end, setup, flex }: CellProps): ReactElement {
+    const field = group.fields.find((groupField) => groupField.end === end);
+    return (
+        <View style={[styles.cell, { flex }]}>
+            {field && <SetupValue field={field} value={getFieldValue(setup, field.key)} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     table: { gap: SPACE.sm - 1 },
-    headingRow: { flexDirection: 'row', alignItems: 'flex-end' },
     row: { flexDirection: 'row', alignItems: 'center' },
-    cell: { flex: 1, alignItems: 'center' },
+    endLabel: { flex: END_LABEL_WIDTH },
+    fieldLabel: { flex: 1.6 },
+    cell: { alignItems: 'center' },
 });

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import type { FieldControl } from '../../hooks/useSetupEditor';
 import { getFieldValue, type SetupValues } from '../../models/setup';
-import { formatFieldValue, isValueFlagged, type SetupField } from '../../models/setupFields';
-import { isTypedField } from '../../models/setupInput';
-import { defineStyles, RADIUS, SPACE, TEXT_VARIANTS, type ColorRole } from '../../theme';
-import { AppText } from '../common/AppText';
+import { isValueFlagged, type SetupField } from '../../models/setupFields';
+import { defineStyles, RADIUS, SPACE, useFontScale, type ColorRole } from '../../theme';
 import { FieldError } from '../common/FieldError';
 import { layoutStyles } from '../common/layoutStyles';
-import { ClickTrack } from './ClickTrack';
 import { FlaggedValueNote } from './FlaggedValueNote';
 import { StepperButton } from './StepperButton';
+import { StepperLabels } from './StepperLabels';
 import { StepperValue } from './StepperValue';
 
 // A fixed basis keeps the buttons from moving when the baseline hint appears.
-const LABELS_BASIS = 124;
+const LABELS_BASIS = 108;
 
 interface StepperRowProps {
     field: SetupField;
@@ -25,7 +23,7 @@ interface StepperRowProps {
 
 export function StepperRow({ field, control, baseline, onLayout }: StepperRowProps): ReactElement {
     const styles = useStyles();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const { value, error } = control;
     const baselineValue = baseline && getFieldValue(baseline, field.key);
     const isChanged = baseline !== null && value !== baselineValue;
@@ -39,7 +37,10 @@ export function StepperRow({ field, control, baseline, onLayout }: StepperRowPro
         if (isFlagged) {
             return 'warning';
         }
-        return isChanged ? 'accentText' : 'text';
+        if (isChanged) {
+            return 'accentText';
+        }
+        return value === null ? 'textMuted' : 'text';
     }
 
     return (
@@ -53,26 +54,11 @@ export function StepperRow({ field, control, baseline, onLayout }: StepperRowPro
         >
             <View style={layoutStyles.wrappingRow}>
                 <View style={[styles.labels, { flexBasis: LABELS_BASIS * fontScale }]}>
-                    <AppText variant="bodyStrong">
-                        {field.label}
-                        {isChanged && (
-                            <AppText
-                                variant="caption"
-                                color="accentText"
-                                style={styles.baselineHint}
-                            >{`  baseline\u00A0${formatFieldValue(field, baselineValue)}`}</AppText>
-                        )}
-                    </AppText>
-                    <AppText variant="caption" color="textMuted">
-                        {isTypedField(field) ? 'Tap number to type' : field.description}
-                    </AppText>
-                    {field.kind === 'clicks' && (
-                        <ClickTrack
-                            field={field}
-                            value={value}
-                            markedValue={isChanged ? baselineValue : null}
-                        />
-                    )}
+                    <StepperLabels
+                        field={field}
+                        value={value}
+                        baselineValue={isChanged ? baselineValue : undefined}
+                    />
                 </View>
                 <View style={styles.stepper}>
                     <StepperButton
@@ -117,6 +103,5 @@ const useStyles = defineStyles((palette) => ({
     invalidRow: { borderColor: palette.danger },
     // The labels take the spare width of a shared line; a wrapped stepper fills its own line.
     labels: { flexGrow: 100, flexShrink: 1, gap: 2 },
-    baselineHint: { lineHeight: TEXT_VARIANTS.bodyStrong.lineHeight },
     stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
 }));

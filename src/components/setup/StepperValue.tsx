@@ -1,9 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import type { FieldControl } from '../../hooks/useSetupEditor';
 import { formatFieldValue, formatValueCaption, type SetupField } from '../../models/setupFields';
 import { isTypedField } from '../../models/setupInput';
-import { TOUCH_TARGET, type ColorRole } from '../../theme';
+import { defineStyles, RADIUS, SPACE, TOUCH_TARGET, type ColorRole } from '../../theme';
 import { capitalizeText, UNSET_TEXT } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { AppTextInput, DECIMAL_INPUT_PROPS } from '../common/AppTextInput';
@@ -22,6 +22,7 @@ export function StepperValue({
     spokenName,
     color,
 }: StepperValueProps): ReactElement {
+    const styles = useStyles();
     const label = capitalizeText(spokenName);
     const caption = formatValueCaption(field);
     const valueText = formatFieldValue(field, control.value);
@@ -36,13 +37,13 @@ export function StepperValue({
     }, [spokenValue]);
 
     const captionText = (
-        <AppText variant="caption" color="textMuted" isCentered>
+        <AppText variant="caption" color="textMuted" isCentered style={styles.caption}>
             {caption}
         </AppText>
     );
     if (isTypedField(field)) {
         return (
-            <View style={styles.value}>
+            <View style={[styles.value, control.text === '' && styles.emptyInput]}>
                 <AppTextInput
                     {...DECIMAL_INPUT_PROPS}
                     aria-label={label}
@@ -74,10 +75,11 @@ export function StepperValue({
     );
 }
 
-const VALUE_WIDTH = 76;
+const VALUE_WIDTH = 68;
 
-const styles = StyleSheet.create({
-    value: { minWidth: VALUE_WIDTH, flexGrow: 1, alignItems: 'center' },
+const useStyles = defineStyles((palette) => ({
+    value: { minWidth: VALUE_WIDTH, flexGrow: 1, alignItems: 'center', marginHorizontal: SPACE.xs },
+    emptyInput: { borderRadius: RADIUS.input, backgroundColor: palette.background },
     input: {
         width: VALUE_WIDTH,
         height: TOUCH_TARGET.regular,
@@ -85,4 +87,5 @@ const styles = StyleSheet.create({
         textAlign: 'center',
     },
     number: { marginVertical: -2 },
-});
+    caption: { marginBottom: SPACE.xs },
+}));
