@@ -75,8 +75,10 @@ export function drawFrame(
             strokeWidth: width * scale,
         });
     };
-    drawTube(['bottomBracket', 'rearAxle', isHardtail ? 'topTubeRear' : 'rockerRear'], 13);
-    if (!isHardtail) {
+    if (isHardtail) {
+        drawTube(['bottomBracket', 'rearAxle', 'topTubeRear'], 13);
+    } else {
+        drawTube(['mainPivot', 'rearAxle', 'rockerRear'], 13);
         const shockDegrees = getAngleDegrees(getJoint('shockTop'), getJoint('shockBottom'));
         drawTube(['rockerRear', 'rockerPivot', 'shockTop'], 12, COLORS.alloy);
         drawTube(['shockTop', 'shockBottom'], 12, COLORS.rear);

@@ -5,6 +5,7 @@ const JOINTS = {
     rearAxle: [264, 415],
     frontAxle: [850, 415],
     bottomBracket: [470, 427],
+    mainPivot: [459, 382],
     downTubeBend: [512, 417],
     downTubeTop: [704, 172],
     headTop: [691, 137],
@@ -71,7 +72,7 @@ export function createBikePose(
     }
     joints.rearAxle = rotatePoint(
         JOINTS.rearAxle,
-        JOINTS.bottomBracket,
+        JOINTS.mainPivot,
         (SWINGARM_DEGREES * rearPct) / 100,
     );
 

@@ -17,6 +17,7 @@ const PARTS = [
     'transferPort',
     'tokens',
     'secondChamber',
+    'secondValve',
     'floatingPiston',
     'oil',
 ] as const;
@@ -42,6 +43,7 @@ const schema = z.strictObject({
 
 const CAP_X = 40;
 const EXTENDED_PISTON_X = 244;
+const FLOATING_STOP_X = 103;
 const TOKEN_WIDTH = 14;
 
 function drawGas(canvas: Canvas, box: Box, color: string, particleCount: number): void {
@@ -60,7 +62,7 @@ function drawCylinder(
     const axis = new PartAxis(canvas, y);
     const pistonX = EXTENDED_PISTON_X - cylinder.travelPct * 1.26;
     const endX = cylinder.largeNegative ? 316 : 292;
-    const floatingX = 96 - Math.max(0, cylinder.travelPct - 40) * 0.45;
+    const floatingX = FLOATING_STOP_X - 7 - Math.max(0, cylinder.travelPct - 40) * 0.45;
     const gasX = cylinder.secondChamber ? floatingX + 7 : CAP_X + cylinder.tokens * TOKEN_WIDTH;
     const getBoreBox = (startX: number, stopX: number): Box => [
         startX,
@@ -69,9 +71,10 @@ function drawCylinder(
         bore,
     ];
     const portX = EXTENDED_PISTON_X - 8;
+    const secondValveY = y - bore / 3;
 
     axis.drawSection([CAP_X - 4, endX + 8], bore + 10, COLORS.front, 4);
-    axis.drawKnob([16, 29], 11, COLORS.steel);
+    axis.drawKnob([16, 29], 11, cylinder.secondChamber ? COLORS.compression : COLORS.steel);
     axis.drawSection([27, CAP_X], bore + 16, COLORS.alloy, 4);
     canvas.fillRect([portX - 9, y - bore / 2 - 3, 18, 8], COLORS.cavity, 4);
     canvas.fillRect(getBoreBox(CAP_X, endX), COLORS.cavity);
@@ -85,6 +88,11 @@ function drawCylinder(
     if (cylinder.secondChamber) {
         drawGas(canvas, getBoreBox(CAP_X, floatingX), COLORS.rear, 34);
         axis.drawSection([floatingX, gasX], bore, COLORS.alloy, 2);
+        new PartAxis(canvas, secondValveY).drawKnob([16, 27], 11, COLORS.rear);
+        // The main valve feeds its chamber through a tube, whose flange stops the floating piston.
+        axis.drawSection([CAP_X, FLOATING_STOP_X], 9, COLORS.steel);
+        axis.drawSection([FLOATING_STOP_X, FLOATING_STOP_X + 4], 20, COLORS.steel);
+        axis.drawSection([27, FLOATING_STOP_X + 4], 3, COLORS.compression);
     }
     if (cylinder.oil) {
         canvas.fillRect(getBoreBox(pistonX - 12, pistonX), COLORS.accentBorder);
@@ -115,7 +123,8 @@ function drawCylinder(
         ...(cylinder.tokens > 0 && { tokens: [gasX - TOKEN_WIDTH / 2, y - 6, 'top'] }),
         ...(cylinder.oil && { oil: [pistonX - 6, y - 8, 'top'] }),
         ...(cylinder.secondChamber && {
-            secondChamber: [56, y - 10, 'top'],
+            secondValve: [21, secondValveY - 3, 'top'],
+            secondChamber: [70, y - 18, 'top'],
             floatingPiston: [floatingX + 3.5, y - 10, 'top'],
         }),
     };

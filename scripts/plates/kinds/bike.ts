@@ -26,6 +26,7 @@ const PARTS = [
     'lowers',
     'shock',
     'linkage',
+    'mainPivot',
     'saddle',
     'handlebar',
     'headTube',
@@ -47,6 +48,9 @@ const schema = z.strictObject({
     rider: z.enum(RIDER_STANCES).optional(),
     pack: z.boolean().default(false),
     slopeDegrees: z.number().min(-12).max(12).default(0),
+    /** Ends the ground between the wheels, as the lip of a jump. */
+    lip: z.boolean().default(false),
+    pivots: z.boolean().default(false),
     guides: z
         .array(z.enum(['headAngle', 'seatAngle', 'bottomBracketHeight', 'wheelbase']))
         .default([]),
@@ -58,6 +62,36 @@ type BikeParameters = z.infer<typeof schema>;
 
 function getContactPoint({ getJoint, scale }: BikePose, axle: Joint, slopeDegrees: number): Point {
     return getPolarPoint(getJoint(axle), WHEEL_RADIUS * scale, 90 - slopeDegrees);
+}
+
+function drawGround(
+    canvas: Canvas,
+    { origin, scale, slopeDegrees }: BikePlacement,
+    hasLip: boolean,
+): void {
+    const center: Point = [origin[0], origin[1] + 1];
+    const start = getPolarPoint(center, 440 * scale, 180 - slopeDegrees);
+    const end = hasLip ? center : getPolarPoint(center, 440 * scale, -slopeDegrees);
+    if (hasLip) {
+        canvas.drawPolygon([start, end, [end[0], start[1]]], { fill: COLORS.steel });
+    }
+    canvas.drawCurve([start, end], {
+        stroke: hasLip ? COLORS.alloy : COLORS.border,
+        strokeWidth: 2,
+    });
+}
+
+function drawPivots(canvas: Canvas, { getJoint }: BikePose): void {
+    const drawRings = (joints: Joint[], stroke: string): void =>
+        joints.forEach((joint) =>
+            canvas.drawCircle(getJoint(joint), 3.6, {
+                fill: COLORS.rubber,
+                stroke,
+                strokeWidth: 2,
+            }),
+        );
+    drawRings(['mainPivot', 'rockerRear', 'rockerPivot'], COLORS.warning);
+    drawRings(['shockTop', 'shockBottom'], COLORS.rear);
 }
 
 function drawGuides(
@@ -150,6 +184,7 @@ function createAnchors(
         rearTyre: anchorTyre('rearAxle'),
         ...(!hardtail && {
             shock: anchorJoints('top', 'shockTop', 'shockBottom', 14),
+            mainPivot: anchorJoints('bottom', 'mainPivot', 'mainPivot', 40),
             linkage: anchorJoints('top', 'rockerRear', 'rockerRear', -50),
         }),
     };
@@ -162,17 +197,21 @@ export const bike = defineKind(schema, (canvas, parameters) => {
     const scale = (rider ? 0.215 : 0.29) * (1 - slopeMagnitude * 0.011);
     const placement: BikePlacement = { origin: [CENTER_X, groundY], scale, slopeDegrees };
     const pose = createBikePose(parameters.frontPct, hardtail ? 0 : parameters.rearPct, placement);
+    const unloadedPose = createBikePose(0, 0, placement);
     const frameStyle = { isHardtail: hardtail, hasLevelCranks: rider !== undefined };
     const anchors = createAnchors(pose, parameters);
 
-    const ground = [0, 180].map((angle) =>
-        getPolarPoint([CENTER_X, groundY + 1], 440 * scale, angle - slopeDegrees),
-    );
-    canvas.drawCurve(ground, { stroke: COLORS.border, strokeWidth: 2 });
+    drawGround(canvas, placement, parameters.lip);
     drawWheel(canvas, pose.getJoint('rearAxle'), scale);
     drawWheel(canvas, pose.getJoint('frontAxle'), scale);
+    if (parameters.guides.includes('wheelbase')) {
+        canvas.drawCircle(unloadedPose.getJoint('frontAxle'), WHEEL_RADIUS * scale, {
+            stroke: COLORS.muted,
+            isDashed: true,
+        });
+    }
     if (parameters.ghost) {
-        drawFrame(canvas, createBikePose(0, 0, placement), {
+        drawFrame(canvas, unloadedPose, {
             ...frameStyle,
             silhouetteColor: blendColor(COLORS.muted, 0.42),
         });
@@ -185,6 +224,9 @@ export const bike = defineKind(schema, (canvas, parameters) => {
         anchors.pack = parameters.pack ? [...pack, 'left'] : undefined;
     } else {
         drawFrame(canvas, pose, frameStyle);
+    }
+    if (parameters.pivots) {
+        drawPivots(canvas, pose);
     }
     drawGuides(canvas, pose, parameters.guides, groundY);
     drawLoads(canvas, pose, parameters);

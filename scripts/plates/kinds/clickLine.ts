@@ -29,8 +29,9 @@ const lineSchema = z
         title: labelSchema.optional(),
         clicks: z.int().min(1).max(30),
         color: createColorSchema('accent'),
-        /** Numbers the positions from the open end instead of the closed end. */
-        fromOpen: z.boolean().default(false),
+        /** The position that is numbered 0; earlier positions have no number. */
+        zeroAt: clickSchema.default(0),
+        numbering: z.enum(['all', 'markers']).default('all'),
         markers: z
             .array(
                 z.strictObject({
@@ -73,6 +74,7 @@ function drawTrack(canvas: Canvas, line: Line, y: number, scaleX: Scale): void {
         { stroke: COLORS.casting, strokeWidth: 5 },
     );
     canvas.fillRect([TRACK[0] - 16, y - 10, 4, 20], COLORS.text, 2);
+    const numberingStep = line.clicks <= 16 ? 1 : 2;
     for (const click of createRange(line.clicks + 1)) {
         const marker = line.markers.find(({ at }) => at === click);
         const point: Point = [scaleX(click), y];
@@ -80,9 +82,11 @@ function drawTrack(canvas: Canvas, line: Line, y: number, scaleX: Scale): void {
         if (marker?.hollow) {
             canvas.drawCircle(point, 5.5, { fill: COLORS.surface });
         }
-        if (line.clicks <= 16 || click % 2 === 0) {
+        const isNumbered =
+            line.numbering === 'markers' ? marker !== undefined : click % numberingStep === 0;
+        if (isNumbered && click >= line.zeroAt) {
             canvas.drawText(
-                String(line.fromOpen ? line.clicks - click : click),
+                String(click - line.zeroAt),
                 [point[0], y + 19],
                 marker ? { color: line.color, weight: 'bold' } : {},
             );

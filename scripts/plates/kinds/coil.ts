@@ -26,6 +26,7 @@ const springSchema = z.strictObject({
     collarPct: percentSchema.max(25).optional(),
     label: labelSchema.optional(),
     force: labelSchema.optional(),
+    marking: labelSchema.optional(),
 });
 
 const schema = z.strictObject({
@@ -77,6 +78,15 @@ function drawSpring(
         drawDimension(canvas, [startX, endX], y - diameter / 2 - 11, 'top', {
             label: spring.label,
             color: COLORS.text,
+        });
+    }
+    if (spring.marking) {
+        const centerX = (startX + endX) / 2;
+        canvas.drawPanel([centerX - 50, y - 13, 100, 26], { fill: COLORS.text }, 5);
+        canvas.drawText(spring.marking, [centerX, y], {
+            color: COLORS.accentForeground,
+            weight: 'bold',
+            size: 15,
         });
     }
     if (spring.force) {

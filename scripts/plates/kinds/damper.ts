@@ -81,12 +81,13 @@ export const damper = defineKind(schema, (canvas, parameters) => {
         anchors.bubbles = [(97 + pistonX) / 2 - 6, AXIS_Y - 16, 'top'];
     }
     if (parameters.bottomOutCup) {
-        [-35, 15].forEach((offset) =>
-            canvas.fillRect([230, AXIS_Y + offset, 30, 20], COLORS.compression, 3),
-        );
+        axis.drawSection([230, 270], BORE, COLORS.compression, 3);
+        axis.drawSection([229, 262], 30, COLORS.oil);
+        // Passages outside the cup let displaced oil reach the floating piston.
+        [-31, 27].forEach((offset) => canvas.fillRect([229, AXIS_Y + offset, 42, 4], COLORS.oil));
         axis.drawSection([pistonX, pistonX + 42], 8, COLORS.alloy);
         axis.drawSection([pistonX + 38, pistonX + 47], 27, COLORS.text, 2);
-        anchors.cup = [246, AXIS_Y - 25, 'top'];
+        anchors.cup = [255, AXIS_Y - 4, 'top'];
     }
     axis.drawSection([83, 90], 24, COLORS.rubber, 3);
     axis.drawTube([0, pistonX + 30], 14, COLORS.alloy);

@@ -25,6 +25,8 @@ const dialSchema = z
         centerLabel: labelSchema.optional(),
         innerColor: createColorSchema('text').nullable().default(null),
         lever: z.boolean().default(false),
+        /** Shows the dial from behind, where it closes anticlockwise. */
+        mirrored: z.boolean().default(false),
         arrow: z.enum(['opening', 'closing']).optional(),
         endLabels: z.tuple([labelSchema, labelSchema]).default(['Closed', 'Open']),
     })
@@ -36,6 +38,18 @@ type Dial = z.infer<typeof dialSchema>;
 
 // Closed is the clockwise stop, so the angle decreases as the adjuster opens.
 const SWEEP_DEGREES: Interval = [50, -230];
+const MIRRORED_SWEEP_DEGREES: Interval = [130, 410];
+const ARROW_START_FRACTION = 0.03;
+const MIN_ARROW_END_FRACTION = 0.2;
+
+/** Returns the angle at a fraction of the sweep, from 0 (closed) to 1 (open). */
+function getSweepDegrees({ mirrored }: Dial, fraction: number): number {
+    return createScale([0, 1], mirrored ? MIRRORED_SWEEP_DEGREES : SWEEP_DEGREES)(fraction);
+}
+
+function getValueFraction({ value, clicks }: Dial): number {
+    return value / (clicks || 100);
+}
 
 function drawLever(
     canvas: Canvas,
@@ -90,35 +104,39 @@ function drawKnob(canvas: Canvas, dial: Dial, center: Point, radius: number, ang
     });
 }
 
-function drawScale(canvas: Canvas, dial: Dial, center: Point, radius: number, angle: number): void {
-    const getArc = (interval: Interval, arcRadius: number): Point[] =>
-        sampleInterval(interval, 60).map((degrees) => getPolarPoint(center, arcRadius, degrees));
+function drawScale(canvas: Canvas, dial: Dial, center: Point, radius: number): void {
+    const valueFraction = getValueFraction(dial);
+    const getPoint = (fraction: number, distance: number): Point =>
+        getPolarPoint(center, distance, getSweepDegrees(dial, fraction));
+    const getArc = (fractions: Interval, arcRadius: number): Point[] =>
+        sampleInterval(fractions, 60).map((fraction) => getPoint(fraction, arcRadius));
     if (dial.clicks === 0) {
-        canvas.drawCurve(getArc(SWEEP_DEGREES, radius + 9), {
+        canvas.drawCurve(getArc([0, 1], radius + 9), {
             stroke: COLORS.steel,
             strokeWidth: 2,
         });
-        canvas.drawCurve(getArc([SWEEP_DEGREES[0], angle], radius + 9), {
+        canvas.drawCurve(getArc([0, valueFraction], radius + 9), {
             stroke: dial.color,
             strokeWidth: 3,
         });
     } else {
-        sampleInterval(SWEEP_DEGREES, dial.clicks).forEach((degrees, click) => {
+        sampleInterval([0, 1], dial.clicks).forEach((fraction, click) => {
             const tickColor = click <= dial.value ? dial.color : COLORS.steel;
             canvas.drawLine(
-                getPolarPoint(center, radius + 7, degrees),
-                getPolarPoint(center, radius + 12, degrees),
+                getPoint(fraction, radius + 7),
+                getPoint(fraction, radius + 12),
                 click === 0 ? COLORS.text : tickColor,
                 2.4,
             );
         });
     }
     if (dial.arrow) {
-        const arc = getArc([SWEEP_DEGREES[0] - 8, Math.min(angle, -10)], radius + 20);
+        const endFraction = Math.max(valueFraction, MIN_ARROW_END_FRACTION);
+        const arc = getArc([ARROW_START_FRACTION, endFraction], radius + 20);
         drawArrow(canvas, dial.arrow === 'opening' ? arc : arc.reverse(), COLORS.text);
     }
     dial.endLabels.forEach((label, index) => {
-        const [x, y] = getPolarPoint(center, radius + 12, SWEEP_DEGREES[index] ?? 0);
+        const [x, y] = getPoint(index, radius + 12);
         canvas.drawText(label, [x, y + 13]);
     });
 }
@@ -127,10 +145,10 @@ export const dial = defineKind(schema, (canvas, { dials }) => {
     const radius = [58, 48, 32][dials.length - 1] ?? 0;
     dials.forEach((item, index) => {
         const x = getCellCenter([10, 350], dials.length, index);
-        const angle = createScale([0, item.clicks || 100], SWEEP_DEGREES)(item.value);
+        const angle = getSweepDegrees(item, getValueFraction(item));
         const drawAdjuster = item.lever ? drawLever : drawKnob;
         drawAdjuster(canvas, item, [x, 94], radius, angle);
-        drawScale(canvas, item, [x, 94], radius, angle);
+        drawScale(canvas, item, [x, 94], radius);
         canvas.drawText(item.title, [x, 138 + radius * 0.82], {
             color: item.color,
             weight: 'bold',

@@ -11,10 +11,14 @@ import { eyeToEye } from './eyeToEye';
 import { forceTravel } from './forceTravel';
 import { forceVelocity } from './forceVelocity';
 import { fork } from './fork';
+import { forkDimensions } from './forkDimensions';
+import { forkSeals } from './forkSeals';
+import { lever } from './lever';
 import { leverage } from './leverage';
 import { logCard } from './logCard';
 import { oilCircuit } from './oilCircuit';
 import { oRing } from './oRing';
+import { parallax } from './parallax';
 import { plot } from './plot';
 import { pump } from './pump';
 import { sagBars } from './sagBars';
@@ -39,10 +43,14 @@ export const DIAGRAM_KINDS: Record<string, DiagramKind> = {
     forceTravel,
     forceVelocity,
     fork,
+    forkDimensions,
+    forkSeals,
+    lever,
     leverage,
     logCard,
     oilCircuit,
     oRing,
+    parallax,
     plot,
     pump,
     sagBars,

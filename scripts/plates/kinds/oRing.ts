@@ -30,35 +30,26 @@ const rowSchema = z
         shock: z.boolean().default(false),
         exposedMm: z.number().positive().default(170),
         ringMm: z.number().min(0).optional(),
-        ghostRingsMm: z.array(z.number().min(0)).default([]),
+        /** Prints a percentage scale for this travel on the stanchion. */
+        printedTravelMm: z.number().positive().optional(),
         mark: z
             .strictObject({ type: z.enum(['oil', 'dust', 'scratch']), atMm: z.number() })
             .optional(),
         spans: z.array(spanSchema).default([]),
     })
-    .refine(
-        ({ exposedMm, ringMm = 0, ghostRingsMm }) => Math.max(ringMm, ...ghostRingsMm) <= exposedMm,
-        'A ring position exceeds exposedMm',
-    );
+    .refine(({ exposedMm, ringMm = 0 }) => ringMm <= exposedMm, 'ringMm exceeds exposedMm');
 
 const schema = z.strictObject({
     rows: z.array(rowSchema).min(1).max(2),
     ruler: z.boolean().default(false),
-    callouts: createCalloutsSchema([
-        'crown',
-        'stanchion',
-        'oRing',
-        'ghostRing',
-        'mark',
-        'dustSeal',
-        'lowers',
-    ]),
+    callouts: createCalloutsSchema(['crown', 'stanchion', 'oRing', 'mark', 'dustSeal', 'lowers']),
 });
 
 type StanchionRow = z.infer<typeof rowSchema>;
 
 const SEAL_X = 262;
 const RING_WIDTH = 7;
+const PRINTED_PERCENTAGES = [10, 20, 30, 40];
 
 function drawMark(
     canvas: Canvas,
@@ -125,13 +116,13 @@ function drawStanchion(
     if (row.mark) {
         drawMark(canvas, row.mark.type, [scaleX(row.mark.atMm), y], diameter);
     }
-    row.ghostRingsMm.forEach((positionMm) =>
-        canvas.drawRect(
-            getRingBox(positionMm),
-            { fill: COLORS.steel, stroke: COLORS.text, opacity: 0.7 },
-            3.5,
-        ),
-    );
+    if (row.printedTravelMm) {
+        for (const sagPct of PRINTED_PERCENTAGES) {
+            const x = scaleX((row.printedTravelMm * sagPct) / 100);
+            canvas.drawLine([x, y - 2], [x, y + diameter / 2 - 1], COLORS.rubber, 1.4);
+            canvas.drawText(String(sagPct), [x, y + diameter / 2 + 15], { color: row.color });
+        }
+    }
     if (row.ringMm !== undefined) {
         canvas.fillRect(getRingBox(row.ringMm), COLORS.text, 3.5);
     }
@@ -169,7 +160,6 @@ export const oRing = defineKind(schema, (canvas, { rows, ruler, callouts }) => {
                 crown: [30, y - 12, 'top'],
                 stanchion: [76, y, side],
                 oRing: anchorRing(row.ringMm),
-                ghostRing: anchorRing(row.ghostRingsMm[0]),
                 mark: row.mark && [scaleX(row.mark.atMm), y + 3, side],
                 dustSeal: [SEAL_X + 5, y - 21, 'top'],
                 lowers: [312, y + 23, 'bottom'],

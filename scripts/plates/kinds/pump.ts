@@ -139,7 +139,7 @@ export const pump = defineKind(schema, (canvas, { gauges, callouts }) => {
                   barrel: [96, 152, 'bottom'],
                   gauge: [126, 72, 'left'],
                   bleedButton: [168, 165, 'bottom'],
-                  hose: [256, 72, 'top'],
+                  hose: [251, 68, 'top'],
                   chuck: [310, 92, 'top'],
                   chamber: [304, 160, 'bottom'],
               }

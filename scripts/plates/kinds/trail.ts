@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createColorSchema, defineKind, labelSchema, percentSchema } from '../diagramSchema';
 import type { Canvas } from '../drawing/Canvas';
 import {
+    CENTER_X,
     createScale,
     getPolarPoint,
     sampleInterval,
@@ -35,6 +36,8 @@ const sectionSchema = z.strictObject({
 const schema = z.strictObject({
     sections: z.array(sectionSchema).min(1).max(6),
     descentPct: percentSchema.default(60),
+    /** Draws a level chassis line with this label, and a fork leg down to each wheel. */
+    chassisLabel: labelSchema.optional(),
     markers: z
         .array(
             z.strictObject({
@@ -50,6 +53,8 @@ const schema = z.strictObject({
 const SAMPLES_PER_SECTION = 96;
 const GROUND_BOTTOM = 184;
 const WHEEL_MARKER_RADIUS = 15;
+const CHASSIS_Y = 42;
+const LOWERS_LENGTH = 36;
 
 /** Height above the section's gradient line, for a fraction of the section from 0 to 1. */
 const HEIGHT_BY_TERRAIN: Record<(typeof TERRAINS)[number], Scale> = {
@@ -139,6 +144,23 @@ function drawFlagMarker(canvas: Canvas, x: number, ground: Point[], color: strin
     return [x, y - 27];
 }
 
+function drawChassis(canvas: Canvas, label: string, wheelTops: Point[]): void {
+    canvas.drawCurve(
+        [
+            [16, CHASSIS_Y],
+            [344, CHASSIS_Y],
+        ],
+        { stroke: COLORS.muted, isDashed: true },
+    );
+    canvas.drawText(label, [CENTER_X, CHASSIS_Y - 17], { color: COLORS.text, weight: 'bold' });
+    for (const [x, topY] of wheelTops) {
+        const axleY = topY + WHEEL_MARKER_RADIUS;
+        canvas.drawLine([x, CHASSIS_Y], [x, axleY], COLORS.front, 5);
+        canvas.drawLine([x, axleY - LOWERS_LENGTH], [x, axleY], COLORS.steel, 8);
+        canvas.fillRect([x - 8, CHASSIS_Y - 4, 16, 8], COLORS.alloy, 3);
+    }
+}
+
 export const trail = defineKind(schema, (canvas, parameters) => {
     const profiles = createProfiles(parameters);
     parameters.sections.forEach(({ label, color }, index) => {
@@ -164,5 +186,9 @@ export const trail = defineKind(schema, (canvas, parameters) => {
             top: drawMarker(canvas, scaleX(marker.at), profiles.flat(), marker.color),
         };
     });
+    if (parameters.chassisLabel) {
+        const wheelTops = markers.filter(({ type }) => type === 'wheel').map(({ top }) => top);
+        drawChassis(canvas, parameters.chassisLabel, wheelTops);
+    }
     markers.forEach((marker) => drawPointLabel(canvas, marker.top, marker));
 });
