@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatCalendarDay } from '../utils/dates';
 import { BIKE_ENDS, END_LABELS } from './component';
 import { idSchema, notesSchema, photoFileNameSchema, timestampSchema } from './fieldSchemas';
 
@@ -19,6 +20,23 @@ export const serviceEventSchema = z.object({
 
 export type ServiceEvent = z.infer<typeof serviceEventSchema>;
 
+export type EventComponent = ServiceEvent['component'];
+
+/** Everything that the event form edits. */
+export const eventSpecSchema = serviceEventSchema.omit({ id: true, bikeId: true, createdAt: true });
+
+export type EventSpec = z.infer<typeof eventSpecSchema>;
+
+export function createEventSpec(now: Date): EventSpec {
+    return {
+        date: formatCalendarDay(now),
+        type: 'service',
+        component: 'fork',
+        description: '',
+        photoUri: null,
+    };
+}
+
 export const EVENT_TYPE_LABELS: Record<ServiceEvent['type'], string> = {
     service: 'Service',
     partSwap: 'Part swap',
@@ -26,7 +44,7 @@ export const EVENT_TYPE_LABELS: Record<ServiceEvent['type'], string> = {
     note: 'Note',
 };
 
-export const EVENT_COMPONENT_LABELS: Record<ServiceEvent['component'], string> = {
+export const EVENT_COMPONENT_LABELS: Record<EventComponent, string> = {
     ...END_LABELS,
     other: 'Other',
 };

@@ -3,10 +3,12 @@ import { EMPTY_COLLECTIONS } from '../models/collections';
 import type { AppServices } from '../services/types';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
 import type { NotebookState, NotebookStateApi } from './notebookState';
+import { createPhotoActions, type PhotoActions } from './photoActions';
 import { createRecordActions, type RecordActions } from './recordActions';
+import { createReplacementActions, type ReplacementActions } from './replacementActions';
 import { createTransactionQueue } from './transactionQueue';
 
-export type NotebookActions = LifecycleActions & RecordActions;
+export type NotebookActions = LifecycleActions & RecordActions & PhotoActions & ReplacementActions;
 
 export interface NotebookStore {
     state: NotebookStateApi;
@@ -25,6 +27,8 @@ export function createNotebookStore(services: AppServices): NotebookStore {
         actions: {
             ...createLifecycleActions(services, state, queue),
             ...createRecordActions(queue),
+            ...createPhotoActions(services, queue),
+            ...createReplacementActions(services, state, queue),
         },
     };
 }

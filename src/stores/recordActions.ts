@@ -6,6 +6,7 @@ import {
 } from '../models/operations/baselineOperations';
 import { deleteBike, saveBike } from '../models/operations/bikeOperations';
 import { deleteCondition, saveCondition } from '../models/operations/conditionOperations';
+import { deleteEvent, saveEvent } from '../models/operations/eventOperations';
 import type { Operation } from '../models/operations/operation';
 import { updatePrefs } from '../models/operations/prefsOperations';
 import { rateRun, setRunImpression } from '../models/operations/runFeedbackOperations';
@@ -48,6 +49,9 @@ const OPERATIONS = {
     setRunImpression,
     saveRunDraft,
     discardRunDraft,
+
+    saveEvent,
+    deleteEvent,
 
     updatePrefs,
 };

@@ -1,8 +1,10 @@
 import type { CollectionChanges } from '../models/collections';
 import type { Operation } from '../models/operations/operation';
 import { closeTimedOutSessions } from '../models/operations/sessionOperations';
+import { hasDroppedPhoto } from '../models/queries/photoQueries';
 import type { AppServices } from '../services/types';
 import type { NotebookStateApi } from './notebookState';
+import { deleteUnreferencedPhotos, ignorePhotoCleanupError } from './photoCleanup';
 
 export interface TransactionQueue {
     /** Runs `task` after every earlier task has settled. */
@@ -17,7 +19,7 @@ export function createTransactionQueue(
     services: AppServices,
     state: NotebookStateApi,
 ): TransactionQueue {
-    const { repository, clock, generateId } = services;
+    const { repository, photoStorage, clock, generateId } = services;
     let lastTask: Promise<unknown> = Promise.resolve();
 
     function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -32,7 +34,14 @@ export function createTransactionQueue(
             return;
         }
         await repository.commitChanges(changes);
-        state.setState(({ collections }) => ({ collections: { ...collections, ...changes } }));
+        const previousCollections = state.getState().collections;
+        const collections = { ...previousCollections, ...changes };
+        state.setState({ collections });
+        if (hasDroppedPhoto(previousCollections, collections)) {
+            await deleteUnreferencedPhotos(photoStorage, collections).catch(
+                ignorePhotoCleanupError,
+            );
+        }
     }
 
     function applySessionTimeouts(): Promise<void> {

@@ -17,10 +17,19 @@ export function formatFullDate(isoDate: string): string {
     return format(parseISO(isoDate), 'd MMM yyyy');
 }
 
+export function formatDayAndMonth(isoDate: string): string {
+    return format(parseISO(isoDate), 'd MMM');
+}
+
+export function formatMonthAndYear(isoDate: string): string {
+    return format(parseISO(isoDate), 'MMMM yyyy');
+}
+
 /** Omits the year if it is the year of `now`. */
 export function formatShortDate(isoDate: string, now: Date): string {
-    const date = parseISO(isoDate);
-    return isSameYear(date, now) ? format(date, 'd MMM') : formatFullDate(isoDate);
+    return isSameYear(parseISO(isoDate), now)
+        ? formatDayAndMonth(isoDate)
+        : formatFullDate(isoDate);
 }
 
 export function formatRelativeDate(isoDate: string, now: Date): string {
