@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ColorModeProvider } from './src/components/app/ColorModeProvider';
 import { DialogProvider } from './src/components/app/DialogProvider';
+import { ProgressProvider } from './src/components/app/ProgressProvider';
 import { RenderErrorBoundary } from './src/components/app/RenderErrorBoundary';
 import { ToastHost } from './src/components/app/ToastHost';
 import { AppContext } from './src/hooks/useAppContext';
@@ -21,7 +22,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
                         <ColorModeProvider>
                             <RenderErrorBoundary>
                                 <DialogProvider>
-                                    <RootNavigator />
+                                    <ProgressProvider>
+                                        <RootNavigator />
+                                    </ProgressProvider>
                                 </DialogProvider>
                             </RenderErrorBoundary>
                             <ToastHost />

@@ -12,6 +12,8 @@ export interface ImpressionForm {
     hasEdits: boolean;
     setText: (text: string) => void;
     saveImpression: () => void;
+    /** Resolves with false if the text is invalid, and rejects if the write fails. */
+    saveEdits: () => Promise<boolean>;
     allowExit: () => void;
 }
 
@@ -22,12 +24,18 @@ export function useImpressionForm(run: Run): ImpressionForm {
     const hasEdits = text.trim() !== run.impression;
     const { allowExit } = useDiscardGuard(hasEdits);
 
-    const { submit: saveImpression } = useSubmit(async () => {
-        if (!error) {
+    async function saveEdits(): Promise<boolean> {
+        if (hasEdits && !error) {
             await setRunImpression({ runId: run.id, impression: text });
+        }
+        return !error;
+    }
+
+    const { submit: saveImpression } = useSubmit(async () => {
+        if (await saveEdits()) {
             Keyboard.dismiss();
         }
     });
 
-    return { text, error, hasEdits, setText, saveImpression, allowExit };
+    return { text, error, hasEdits, setText, saveImpression, saveEdits, allowExit };
 }

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { BikeDetailScreen } from '../screens/BikeDetailScreen';
 import { BikeFormScreen } from '../screens/BikeFormScreen';
 import { ConditionEditorScreen } from '../screens/ConditionEditorScreen';
+import { EventFormScreen } from '../screens/EventFormScreen';
 import { GarageScreen } from '../screens/GarageScreen';
+import { PhotoScreen } from '../screens/PhotoScreen';
 import { PlateScreen } from '../screens/PlateScreen';
 import { RunComparisonScreen } from '../screens/RunComparisonScreen';
 import { RunEditorScreen } from '../screens/RunEditorScreen';
@@ -15,6 +17,7 @@ import { SavedSetupsScreen } from '../screens/SavedSetupsScreen';
 import { SessionListScreen } from '../screens/SessionListScreen';
 import { SessionScreen } from '../screens/SessionScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
+import { TimelineScreen } from '../screens/TimelineScreen';
 import { STACK_DEFAULTS } from './stackDefaults';
 import type { GarageRoutes } from './types';
 
@@ -37,6 +40,9 @@ export function GarageStack(): ReactElement {
             <Stack.Screen name="Run" component={RunScreen} />
             <Stack.Screen name="RunSelection" component={RunSelectionScreen} />
             <Stack.Screen name="RunComparison" component={RunComparisonScreen} />
+            <Stack.Screen name="Timeline" component={TimelineScreen} />
+            <Stack.Screen name="EventForm" component={EventFormScreen} />
+            <Stack.Screen name="Photo" component={PhotoScreen} />
             <Stack.Screen name="Plate" component={PlateScreen} />
         </Stack.Navigator>
     );

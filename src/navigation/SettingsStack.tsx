@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AboutScreen } from '../screens/AboutScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { STACK_DEFAULTS } from './stackDefaults';
 import type { SettingsRoutes } from './types';
@@ -10,6 +11,7 @@ export function SettingsStack(): ReactElement {
     return (
         <Stack.Navigator {...STACK_DEFAULTS}>
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
     );
 }

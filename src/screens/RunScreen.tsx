@@ -8,6 +8,7 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { TextButton } from '../components/common/TextButton';
+import { PhotoField } from '../components/photo/PhotoField';
 import { ImpressionField } from '../components/run/ImpressionField';
 import { RatingsCard } from '../components/run/RatingsCard';
 import { RunTags } from '../components/run/RunTags';
@@ -18,6 +19,7 @@ import { useCollectionsWith } from '../hooks/useCollections';
 import { useConfirmedDelete } from '../hooks/useConfirmedDelete';
 import { useImpressionForm } from '../hooks/useImpressionForm';
 import { usePromoteRun } from '../hooks/usePromoteRun';
+import { useRunPhoto } from '../hooks/useRunPhoto';
 import { getSetupFields } from '../models/queries/bikeQueries';
 import { getRunDetails } from '../models/queries/runQueries';
 import { getRecord } from '../models/records';
@@ -32,6 +34,7 @@ export function RunScreen({ navigation, route }: GarageScreenProps<'Run'>): Reac
     const { run, session, condition, setup, formerPartsNote } = details;
     const isOpen = session.state === 'open';
     const impressionForm = useImpressionForm(run);
+    const photoEditor = useRunPhoto(run, impressionForm);
     const { matchesBaseline, requestPromotion } = usePromoteRun(collections, details);
     const { deleteRun } = useActions();
     const confirmDelete = useConfirmedDelete();
@@ -92,6 +95,7 @@ export function RunScreen({ navigation, route }: GarageScreenProps<'Run'>): Reac
                 {!isOpen && <ClosedSessionBanner />}
                 <RatingsCard run={run} />
                 <ImpressionField form={impressionForm} isReadOnly={!isOpen} />
+                <PhotoField editor={photoEditor} isReadOnly={!isOpen} />
                 {formerPartsNote && <Banner icon="history" message={formerPartsNote} />}
                 <SetupDetailCards
                     fields={getSetupFields(collections, session.bikeId)}

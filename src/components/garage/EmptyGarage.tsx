@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { useBackupImport } from '../../hooks/useBackupImport';
 import { BikeDrawing } from '../bike/BikeDrawing';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { TextButton } from '../common/TextButton';
 
 export function EmptyGarage({ onAddBike }: { onAddBike: () => void }): ReactElement {
+    const importBackup = useBackupImport();
     return (
         <>
             <EmptyState
@@ -12,6 +15,7 @@ export function EmptyGarage({ onAddBike }: { onAddBike: () => void }): ReactElem
                 message="Add a bike to measure sag, keep a baseline and try one change at a time."
             />
             <Button label="Add your first bike" onPress={onAddBike} />
+            <TextButton label="Restore from a backup" color="textMuted" onPress={importBackup} />
         </>
     );
 }
