@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { ComponentSpec } from '../../src/models/component';
 import { canRemoveShock } from '../../src/models/operations/bikeOperations';
 import { getSetupFields, getSuspension } from '../../src/models/queries/bikeQueries';

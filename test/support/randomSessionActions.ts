@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Collections } from '../../src/models/collections';
 import { getRunEditorSource } from '../../src/models/queries/runEditorQueries';
 import { getOpenSessions } from '../../src/models/queries/sessionQueries';

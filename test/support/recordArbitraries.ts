@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createSetupValues } from '../../dev/sample/notebookBuilder';
 import { createStandardAdjusters, type Adjuster } from '../../src/models/adjuster';
 import type { BikeSpec } from '../../src/models/bike';
