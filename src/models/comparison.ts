@@ -19,7 +19,7 @@ export const MAX_COMPARED_RUN_COUNT = 4;
 
 export interface ComparisonCell {
     text: string;
-    /** True if the value differs from the first column's. */
+    /** True if the displayed value differs from the first column's. */
     isDifferent: boolean;
     isFlagged: boolean;
 }
@@ -54,11 +54,12 @@ function createRatingRow(key: RatingKey, columns: RunDetails[]): ComparisonRow {
 
 function createFieldRow(field: SetupField, columns: RunDetails[]): ComparisonRow {
     const values = columns.map(({ setup }) => getFieldValue(setup, field.key));
-    const cells = values.map((value) => ({
-        text: formatFieldValue(field, value),
-        isDifferent: value !== values[0],
-        isFlagged: isValueFlagged(field, value),
-    }));
+    // 87 psi and 6.0 bar (87.0228 psi) are displayed the same in both units.
+    const firstText = formatFieldValue(field, values[0] ?? null);
+    const cells = values.map((value) => {
+        const text = formatFieldValue(field, value);
+        return { text, isDifferent: text !== firstText, isFlagged: isValueFlagged(field, value) };
+    });
     return { key: field.key, label: formatFieldHeading(field), cells };
 }
 

@@ -76,7 +76,7 @@ export function formatChangeLabel(change: FieldChange): string {
     return `${formatFieldName(change.field)} ${formatValueChange(change)}`;
 }
 
-/** For example `2 clicks more open`; `null` if either value is unset. */
+/** For example `2 clicks more open`; `null` if a value is unset or both display the same. */
 export function describeChangeDirection({ field, from, to }: FieldChange): string | null {
     if (from === null || to === null) {
         return null;
@@ -84,6 +84,9 @@ export function describeChangeDirection({ field, from, to }: FieldChange): strin
     const { kind, circuit, unit } = field;
     const difference = convertToDisplayValue(to, unit) - convertToDisplayValue(from, unit);
     const amount = roundDecimal(Math.abs(difference), unit.maxDecimalCount);
+    if (amount === 0) {
+        return null;
+    }
     const isIncrease = to > from;
     if (circuit) {
         return `${formatCount(amount, 'click')} more ${isIncrease ? 'open' : 'closed'}`;
