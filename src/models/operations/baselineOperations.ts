@@ -32,6 +32,11 @@ export function setBaseline(
     context: OperationContext,
 ): CollectionChanges {
     const source = getRecord(collections.setups, setupId);
+    if (source.bikeId !== getRecord(collections.conditions, conditionId).bikeId) {
+        throw new Error(
+            `Setup belongs to another bike: setupId=${setupId}, conditionId=${conditionId}`,
+        );
+    }
     if (source.baselineConditionId === conditionId) {
         return linkBaseline(collections, conditionId, setupId);
     }

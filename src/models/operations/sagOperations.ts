@@ -1,5 +1,6 @@
 import type { CollectionChanges, Collections } from '../collections';
 import type { Component } from '../component';
+import { getSuspension } from '../queries/bikeQueries';
 import { findRecord, removeRecord } from '../records';
 import { calculateSagPct, sagReadingSchema, type SagReading } from '../sag';
 import type { SagMeasurements } from '../sagForm';
@@ -26,6 +27,10 @@ export function addSagReading(
     { now, generateId }: OperationContext,
 ): CollectionChanges {
     const { bikeId, setupId, front, rear } = input;
+    const { shock } = getSuspension(collections, bikeId);
+    if (rear && !shock) {
+        throw new Error(`Cannot store rear sag for a hardtail: bikeId=${bikeId}`);
+    }
     const reading = sagReadingSchema.parse({
         id: generateId(),
         bikeId,
