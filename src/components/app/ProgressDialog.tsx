@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useWakeLock } from '../../hooks/useWakeLock';
 import { defineStyles, RADIUS, SPACE, usePalette } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
@@ -23,7 +22,6 @@ export function ProgressDialog({
 }: ProgressDialogProps): ReactElement {
     const styles = useStyles();
     const palette = usePalette();
-    useWakeLock();
     return (
         <ModalOverlay role="dialog" label={title} onDismiss={() => {}} style={styles.overlay}>
             <Card style={styles.dialog}>
