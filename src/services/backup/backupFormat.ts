@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { bikeSchema } from '../../models/bike';
 import type { Collections } from '../../models/collections';
@@ -20,13 +21,11 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * BYTES_PER_MB;
 
 export type PhotoProgressListener = (completedCount: number, totalCount: number) => void;
 
-/** The app compares timestamps as strings, which requires the same precision in all of them. */
-function normalizeTimestamp<Key extends string>(key: Key) {
-    return <Item extends Record<Key, string>>(record: Item): Item => ({
-        ...record,
-        [key]: new Date(record[key]).toISOString(),
-    });
-}
+// The app compares timestamps as strings, so each is converted to UTC with milliseconds.
+const normalizedTimestampSchema = z.iso
+    .datetime({ offset: true })
+    .transform((timestamp) => parseISO(timestamp).toISOString())
+    .pipe(timestampSchema);
 
 // z.base64() decodes its input, which allocates a copy of every photo.
 function isBase64(text: string): boolean {
@@ -36,21 +35,21 @@ function isBase64(text: string): boolean {
 }
 
 const collectionsSchema = z.object({
-    bikes: z.array(bikeSchema.transform(normalizeTimestamp('createdAt'))),
+    bikes: z.array(bikeSchema.safeExtend({ createdAt: normalizedTimestampSchema })),
     components: z.array(componentSchema),
     conditions: z.array(conditionSchema),
-    setups: z.array(setupSchema.transform(normalizeTimestamp('createdAt'))),
-    sagReadings: z.array(sagReadingSchema.transform(normalizeTimestamp('takenAt'))),
-    sessions: z.array(sessionSchema.transform(normalizeTimestamp('startedAt'))),
-    runs: z.array(runSchema.transform(normalizeTimestamp('createdAt'))),
-    serviceEvents: z.array(serviceEventSchema.transform(normalizeTimestamp('createdAt'))),
+    setups: z.array(setupSchema.safeExtend({ createdAt: normalizedTimestampSchema })),
+    sagReadings: z.array(sagReadingSchema.safeExtend({ takenAt: normalizedTimestampSchema })),
+    sessions: z.array(sessionSchema.safeExtend({ startedAt: normalizedTimestampSchema })),
+    runs: z.array(runSchema.safeExtend({ createdAt: normalizedTimestampSchema })),
+    serviceEvents: z.array(serviceEventSchema.safeExtend({ createdAt: normalizedTimestampSchema })),
     prefs: prefsSchema,
 }) satisfies z.ZodType<Omit<Collections, 'runDraft'>>;
 
 export const backupSchema = z.object({
     appId: z.literal(BACKUP_APP_ID),
     formatVersion: z.literal(BACKUP_FORMAT_VERSION),
-    exportedAt: timestampSchema,
+    exportedAt: normalizedTimestampSchema,
     collections: collectionsSchema,
     photos: z.record(photoFileNameSchema, z.string().min(1).refine(isBase64)),
 });
