@@ -56,7 +56,7 @@ export function useBackupExport(): () => void {
         const sizeMb = Math.ceil(calculateBackupBytes(plan) / BYTES_PER_MB);
         showDialog({
             title: 'Too large with photos',
-            message: `With ${formatCount(plan.photos.length, 'photo')} the backup would be ${sizeMb} MB, and the limit is ${MAX_BACKUP_MB} MB. You can export every record without them. The photos stay on this phone.`,
+            message: `With ${formatCount(plan.photos.length, 'photo')} the backup would be ${sizeMb}\u00A0MB, and the limit is ${MAX_BACKUP_MB}\u00A0MB. You can export every record without them. The photos stay on this phone.`,
             actions: [
                 {
                     label: 'Export without photos',

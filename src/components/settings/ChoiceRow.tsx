@@ -33,8 +33,15 @@ export function ChoiceRow<Value extends string>({
 }
 
 // The title takes the spare width of a shared line; a wrapped control fills its own line.
+// The title's minWidth makes rows with short and long labels wrap at about the same screen width.
 const styles = StyleSheet.create({
     row: { padding: SPACE.md, paddingVertical: SPACE.sm },
-    title: { flexGrow: 100, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    title: {
+        minWidth: 160,
+        flexGrow: 100,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.md,
+    },
     control: { flexGrow: 1, maxWidth: '100%' },
 });

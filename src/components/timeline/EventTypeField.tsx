@@ -36,7 +36,7 @@ export function EventTypeField({ value, onChange }: EventTypeFieldProps): ReactE
                             ]}
                         >
                             <Icon name={EVENT_TYPE_ICONS[type]} color={color} size={20} />
-                            <AppText variant="label" color={color}>
+                            <AppText variant="label" color={color} style={layoutStyles.fill}>
                                 {EVENT_TYPE_LABELS[type]}
                             </AppText>
                         </Touchable>
@@ -49,10 +49,12 @@ export function EventTypeField({ value, onChange }: EventTypeFieldProps): ReactE
 
 const useStyles = defineStyles((palette) => ({
     tile: {
-        minWidth: '48%',
         minHeight: TOUCH_TARGET.large,
+        flexBasis: '40%',
         flexGrow: 1,
-        paddingLeft: SPACE.md,
+        alignSelf: 'stretch',
+        paddingHorizontal: SPACE.md,
+        paddingVertical: SPACE.xs,
         borderRadius: RADIUS.input,
         backgroundColor: palette.surfaceRaised,
     },

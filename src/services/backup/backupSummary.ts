@@ -14,13 +14,16 @@ export function listBackupPhotos({
         .map(([fileName, base64]) => ({ fileName, base64 }));
 }
 
+/** Uses no-break spaces, so that a count never wraps away from its noun. */
+function describeCount(count: number, noun: string): string {
+    return count > 0 ? formatCount(count, noun).replaceAll(' ', '\u00A0') : '';
+}
+
 /** For example `2 bikes, 14 runs, 3 photos`. */
 function describeContents(
     { bikes, sessions, runs, sagReadings, serviceEvents }: RecordCollections,
     photoCount: number,
 ): string {
-    const describeCount = (count: number, noun: string): string =>
-        count > 0 ? formatCount(count, noun) : '';
     const counts = [
         describeCount(bikes.length, 'bike'),
         describeCount(sessions.length, 'session'),
