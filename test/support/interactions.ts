@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -35,4 +35,17 @@ export async function fillFields(textByLabel: Record<string, string>) {
     for (const [label, text] of Object.entries(textByLabel)) {
         await fireEventAsync.changeText(screen.getByLabelText(label), text);
     }
+}
+
+export function queryButton(name: Name) {
+    return screen.queryByRole('button', { name });
+}
+
+/** The second press arrives before the work started by the first has finished. */
+export async function doubleTapButton(name: Name) {
+    const button = getButton(name);
+    await act(async () => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
 }
