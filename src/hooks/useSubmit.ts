@@ -42,6 +42,8 @@ export function useSubmit<Args extends unknown[] = []>(
         taskRef.current = task;
     });
     useEffect(() => hideRetryToast, []);
+    // A task that is retried under another screen would navigate back from the wrong one.
+    useEffect(() => navigation?.addListener('blur', hideRetryToast), [navigation]);
 
     async function runTask(args: Args): Promise<void> {
         if (isRunningRef.current && !isIdempotent) {
