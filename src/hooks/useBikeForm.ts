@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import type { BikeSpec } from '../models/bike';
@@ -10,6 +10,7 @@ import {
     NEW_BIKE_SPEC,
     type BikeFormValues,
 } from '../models/bikeForm';
+import { BIKE_ENDS } from '../models/component';
 import { canRemoveShock, HARDTAIL_REFUSAL } from '../models/operations/bikeOperations';
 import { describeBikeRecords, findBikeSpec } from '../models/queries/bikeEditQueries';
 import type { GarageNavigation } from '../navigation/types';
@@ -46,12 +47,25 @@ export function useBikeForm(editedBikeId?: string): BikeForm {
     const [initialSpec] = useState(() => findBikeSpec(collections, bikeId) ?? NEW_BIKE_SPEC);
     const [schema] = useState(() => createBikeFormSchema(initialSpec, lengthUnit));
     const [shouldAddToTimeline, setShouldAddToTimeline] = useState(true);
-    const { control, formState, handleSubmit, setValue, trigger } = useForm({
-        mode: 'onChange',
-        resolver: zodResolver(schema),
-        defaultValues: createBikeFormValues(initialSpec, lengthUnit),
-    });
+    const { control, formState, getFieldState, handleSubmit, setValue, subscribe, trigger } =
+        useForm({
+            mode: 'onChange',
+            resolver: zodResolver(schema),
+            defaultValues: createBikeFormValues(initialSpec, lengthUnit),
+        });
     const { allowExit } = useDiscardGuard(formState.isDirty);
+
+    // An edit revalidates only its own field, but can resolve another adjuster's duplicate name.
+    useEffect(() => {
+        function revalidateAdjusters(): void {
+            for (const end of BIKE_ENDS) {
+                if (getFieldState(`${end}.adjusters`).invalid) {
+                    void trigger(`${end}.adjusters`);
+                }
+            }
+        }
+        return subscribe({ formState: { values: true }, callback: revalidateAdjusters });
+    }, [getFieldState, subscribe, trigger]);
 
     const { submit: saveBike } = useSubmit<[]>(
         handleSubmit(async (spec) => {
