@@ -60,15 +60,16 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
     }
 
     const { values } = editor;
+    const hasInvalidValue = editor.invalidFields.length > 0;
     const { allowExit } = useDiscardGuard(
-        formState.isDirty || !areSetupsEqual(fields, initialValues, values),
+        formState.isDirty || hasInvalidValue || !areSetupsEqual(fields, initialValues, values),
     );
     const isBaselineMissing =
-        shouldStartSession && areSetupsEqual(fields, EMPTY_SETUP_VALUES, values);
+        shouldStartSession &&
+        !hasInvalidValue &&
+        areSetupsEqual(fields, EMPTY_SETUP_VALUES, values);
     const canSave =
-        Object.keys(formState.errors).length === 0 &&
-        editor.invalidFields.length === 0 &&
-        !isBaselineMissing;
+        Object.keys(formState.errors).length === 0 && !hasInvalidValue && !isBaselineMissing;
 
     const { submit: saveCondition } = useSubmit<[]>(
         handleSubmit(async (formValues) => {
