@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { getRunEditorSource, type RunEditorSource } from '../models/queries/runEditorQueries';
+import { findOpenSession } from '../models/queries/sessionQueries';
 import { getRecord } from '../models/records';
-import { areSetupsEqual } from '../models/setupChanges';
+import { areSetupsEqual, getSetupDifferences } from '../models/setupChanges';
 import type { GarageNavigation } from '../navigation/types';
 import { useActions, useServices } from './useAppContext';
+import { useDialog } from './useDialog';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useRunDraft } from './useRunDraft';
 import type { SessionView } from './useSession';
@@ -24,6 +26,7 @@ export function useRunEditor(
     const navigation = useNavigation<GarageNavigation>();
     const actions = useActions();
     const { generateId, haptics } = useServices();
+    const showDialog = useDialog();
     const { fields, prefilledSetup, lastChangedField, position } = getRunEditorSource(
         collections,
         session,
@@ -33,6 +36,7 @@ export function useRunEditor(
     const [initialValues] = useState(
         !runId && runDraft?.sessionId === session.id ? runDraft.values : prefilledSetup,
     );
+    const [draftChange] = getSetupDifferences(fields, prefilledSetup, initialValues);
     const editor = useSetupEditor({
         fields,
         initialValues,
@@ -55,7 +59,7 @@ export function useRunEditor(
         return runId ? actions.editRun({ runId, values }) : actions.addRun({ sessionId, values });
     }
 
-    const { submit: saveRun } = useSubmit(async () => {
+    const { submit: submitRun } = useSubmit(async () => {
         if (invalidFields.length > 0) {
             return;
         }
@@ -70,5 +74,19 @@ export function useRunEditor(
         }
     });
 
-    return { editor, lastChangedField, position, saveRun };
+    function saveRun(): void {
+        const otherSession = isOpen ? null : findOpenSession(collections, session.bikeId);
+        if (!otherSession) {
+            submitRun();
+            return;
+        }
+        const { name } = getRecord(collections.conditions, otherSession.conditionId);
+        showDialog({
+            title: 'A session is open',
+            message: `A bike has one open session at a time, so saving this run ends the ${name} session.`,
+            actions: [{ label: 'End it and save', variant: 'primary', onPress: submitRun }],
+        });
+    }
+
+    return { editor, lastChangedField: draftChange?.field ?? lastChangedField, position, saveRun };
 }
