@@ -45,7 +45,12 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
     const baseline = findRecord(collections.setups, condition?.baselineSetupId);
     const initialValues = baseline ?? EMPTY_SETUP_VALUES;
     const fields = allFields.filter(({ isActive }) => isActive);
-    const editor = useSetupEditor({ fields, initialValues, referenceSetups: [] });
+    const editor = useSetupEditor({
+        fields,
+        initialValues,
+        referenceSetups: [],
+        canClearCounts: true,
+    });
     const { control, formState, handleSubmit } = useForm({
         mode: 'onChange',
         resolver: zodResolver(conditionFormSchema),

@@ -43,6 +43,7 @@ export function useRunEditor(
         referenceSetups: [
             position.previousSetup,
             baseline,
+            position.sessionInitialSetup,
             ...runs.map(({ setupId }) => getRecord(setups, setupId)),
         ],
     });

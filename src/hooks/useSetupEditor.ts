@@ -20,6 +20,8 @@ export interface FieldControl extends TypedInput {
     canStep: (direction: StepDirection) => boolean;
     stepValue: (direction: StepDirection) => void;
     setText: (text: string) => void;
+    /** Absent unless the editor allows it. */
+    clearValue?: () => void;
 }
 
 export interface SetupEditor {
@@ -36,12 +38,14 @@ interface SetupEditorOptions {
     initialValues: SetupValues;
     /** After `initialValues`, the setups whose values an equal displayed number resolves to. */
     referenceSetups: (SetupValues | null)[];
+    canClearCounts?: boolean;
 }
 
 export function useSetupEditor({
     fields,
     initialValues,
     referenceSetups,
+    canClearCounts = false,
 }: SetupEditorOptions): SetupEditor {
     const createState = (values: SetupValues): EditorState => ({
         values: pickFieldValues(values, fields),
@@ -74,6 +78,7 @@ export function useSetupEditor({
                 updateField(key, (current) =>
                     stepFieldValue(field, current, direction, references),
                 ),
+            clearValue: canClearCounts ? () => updateField(key, () => null) : undefined,
             setText: (text) => {
                 const { value: parsedValue, error } = parseFieldInput(field, text, references);
                 updateField(key, () => (error ? getFieldValue(initialValues, key) : parsedValue), {

@@ -7,6 +7,7 @@ import { PinnedContent } from '../components/common/PinnedContent';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { TextButton } from '../components/common/TextButton';
 import { ChangeSummary } from '../components/run/ChangeSummary';
 import { LoadValuesSheet } from '../components/run/LoadValuesSheet';
 import { EndTabs } from '../components/setup/EndTabs';
@@ -103,6 +104,11 @@ export function RunEditorScreen({ route }: GarageScreenProps<'RunEditor'>): Reac
                     end={selectedEnd}
                     baseline={view.baseline}
                     onRowLayout={scrollToLastChangedRow}
+                />
+                <TextButton
+                    label="Load the baseline or an earlier run"
+                    icon="restart-alt"
+                    onPress={() => setIsLoadSheetOpen(true)}
                 />
             </ScrollContent>
         </ScreenLayout>

@@ -5,6 +5,8 @@ export const SCREEN_GUTTER = SPACE.lg;
 /** From the edge of the screen to the content of a card, including the card's border. */
 export const CARD_CONTENT_INSET = SCREEN_GUTTER + SPACE.lg + 1;
 
+export const HEADER_HEIGHT = 60;
+
 export const RADIUS = { input: 12, card: 16, button: 20, sheet: 24, pill: 999 } as const;
 
 /** Minimum touch target sizes in points; `large` is for controls that are operated in gloves. */

@@ -36,6 +36,18 @@ describe('stepper', () => {
         expect(haptics.tickCount).toBe(3);
     });
 
+    it('clears a held count in the baseline editor', async () => {
+        await openScreen(createBaselineFixture(), 'Trail 29', 'Dry rocky');
+        await fireEventAsync(screen.getByLabelText('Fork LSC, 8 of 16'), 'longPress');
+        expect(screen.getByLabelText('Fork LSC, not set')).toBeOnTheScreen();
+    });
+
+    it('keeps a held count in the run editor', async () => {
+        await openRunEditor();
+        await fireEventAsync(screen.getByLabelText('Fork LSC, 8 of 16'), 'longPress');
+        expect(screen.getByLabelText('Fork LSC, 8 of 16')).toBeOnTheScreen();
+    });
+
     it('announces its new value to screen readers', async () => {
         await openRunEditor();
         await pressButtons('Decrease fork LSC');

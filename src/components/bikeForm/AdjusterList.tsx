@@ -26,12 +26,15 @@ export function AdjusterList({ form, end }: { form: BikeForm; end: BikeEnd }): R
     } = useFieldArray({ control, name: `${end}.adjusters` });
 
     function addAdjuster(): void {
-        append({
-            key: generateId(),
-            label: '',
-            maxClicks: String(DEFAULT_MAX_CLICKS),
-            isEnabled: true,
-        });
+        append(
+            {
+                key: generateId(),
+                label: '',
+                maxClicks: String(DEFAULT_MAX_CLICKS),
+                isEnabled: true,
+            },
+            { focusName: `${end}.adjusters.${adjusters.length}.label` },
+        );
     }
 
     function removeAdjuster(index: number, key: string): void {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../theme';
+import { HEADER_HEIGHT, SPACE } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
@@ -53,7 +53,7 @@ export function HeaderTextButton({
 const styles = StyleSheet.create({
     textButton: { justifyContent: 'center', paddingHorizontal: SPACE.sm + 2 },
     header: {
-        minHeight: 60,
+        minHeight: HEADER_HEIGHT,
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACE.xs,

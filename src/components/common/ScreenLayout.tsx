@@ -9,6 +9,7 @@ import {
     SCREEN_GUTTER,
     SPACE,
 } from '../../theme';
+import { DoubleTapOverlay } from './DoubleTapOverlay';
 import { layoutStyles } from './layoutStyles';
 
 interface ScreenLayoutProps {
@@ -55,6 +56,7 @@ export function ScreenLayout({
                             <FontScaleLimitContext value={LIMITED_FONT_SCALE}>
                                 {footer}
                             </FontScaleLimitContext>
+                            <DoubleTapOverlay />
                         </View>
                     </KeyboardStickyView>
                 ) : null}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SCREEN_GUTTER, SPACE } from '../../theme';
+import { HEADER_HEIGHT, SCREEN_GUTTER, SPACE } from '../../theme';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 
@@ -22,7 +22,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
     header: {
-        minHeight: 60,
+        minHeight: HEADER_HEIGHT,
         alignContent: 'center',
         paddingHorizontal: SCREEN_GUTTER,
         paddingVertical: SPACE.sm,

@@ -22,7 +22,7 @@ export function ChangeSummary({
     previousRun,
     isOneChangeFromBaseline,
 }: ChangeSummaryProps): ReactElement {
-    const previousName = previousRun ? `run ${previousRun.index}` : 'the starting setup';
+    const previousName = previousRun ? `run ${previousRun.index}` : 'baseline';
 
     function describeChanges(): string {
         const [firstChange] = changes;

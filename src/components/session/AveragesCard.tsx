@@ -8,7 +8,6 @@ import {
 } from '../../models/ratings';
 import type { Run } from '../../models/run';
 import { defineStyles, RADIUS, SPACE } from '../../theme';
-import { UNSET_TEXT } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
@@ -25,6 +24,9 @@ export function AveragesCard({ runs }: { runs: readonly Run[] }): ReactElement |
             <CardHeader title="Averages" detail="Unrated runs left out" />
             {RATING_KEYS.map((key) => {
                 const { average, ratedCount } = calculateRatingAverage(runs, key);
+                if (average === null) {
+                    return null;
+                }
                 return (
                     <View key={key} style={styles.rating}>
                         <View style={layoutStyles.spreadRow}>
@@ -35,16 +37,13 @@ export function AveragesCard({ runs }: { runs: readonly Run[] }): ReactElement |
                                     color="textMuted"
                                 >{`${ratedCount} rated`}</AppText>
                                 <AppText variant="bodyStrong" isNumeric style={styles.average}>
-                                    {average?.toFixed(1) ?? UNSET_TEXT}
+                                    {average.toFixed(1)}
                                 </AppText>
                             </View>
                         </View>
                         <View style={styles.track}>
                             <View
-                                style={[
-                                    styles.fill,
-                                    { width: `${((average ?? 0) / MAX_RATING) * 100}%` },
-                                ]}
+                                style={[styles.fill, { width: `${(average / MAX_RATING) * 100}%` }]}
                             />
                         </View>
                     </View>

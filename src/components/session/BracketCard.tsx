@@ -2,7 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { getBracketedFields, getBracketPoints } from '../../models/bracket';
 import type { RunDetails } from '../../models/queries/runQueries';
 import { calculateRatingAverage } from '../../models/ratings';
-import { formatFieldName, isValueFlagged, type SetupField } from '../../models/setupFields';
+import {
+    formatFieldHeading,
+    formatFieldName,
+    isValueFlagged,
+    type SetupField,
+} from '../../models/setupFields';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -45,11 +50,17 @@ export function BracketCard({ fields, sessionRuns }: BracketCardProps): ReactEle
                 }
             />
             <BracketChart field={field} points={points} />
+            <AppText
+                variant="caption"
+                color="textMuted"
+                isCentered
+            >{`${field.kind === 'clicks' ? 'Clicks from closed' : formatFieldHeading(field)} · points are run numbers`}</AppText>
             {points.some(({ value }) => isValueFlagged(field, value)) && <FlaggedValueNote />}
             {omittedCount > 0 && (
                 <AppText
                     variant="caption"
                     color="textMuted"
+                    isCentered
                 >{`Leaves out ${formatCount(omittedCount, 'run')} with other settings changed.`}</AppText>
             )}
             {bracketedFields.length > 1 && (

@@ -64,7 +64,7 @@ export function StepperValue({
             role="group"
             aria-label={`${label}, ${spokenValue}`}
             tabIndex={-1}
-            onLongPress={() => control.setText('')}
+            onLongPress={control.clearValue}
             style={styles.value}
         >
             <AppText variant="title" color={color} isNumeric isCentered style={styles.number}>
