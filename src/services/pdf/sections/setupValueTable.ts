@@ -1,0 +1,82 @@
+import type { Collections } from '../../../models/collections';
+import { listComponents, type Component } from '../../../models/component';
+import { getSetupFields, getSuspension } from '../../../models/queries/bikeQueries';
+import { getFieldValue, getRecordedModel, type Setup } from '../../../models/setup';
+import {
+    filterVisibleFields,
+    formatValueCaption,
+    type SetupField,
+} from '../../../models/setupFields';
+import { groupItems } from '../../../utils/arrays';
+import { clampNumber } from '../../../utils/decimal';
+import type { LengthUnit } from '../../../utils/length';
+import { createDivider, createStack, createText, type LayoutNode } from '../layout/nodes';
+import { TEXT_STYLES } from '../layout/printTheme';
+import { createRow } from '../layout/rows';
+import { estimateTextWidth } from '../layout/textWrapping';
+import { createComponentHeading, createComponentTable, describeComponent } from './componentTable';
+import { createFieldValue } from './flaggedValues';
+import { createSegmentTrack } from './segmentTrack';
+
+const SHORT_LABEL_WIDTH = 70;
+const MAX_ROW_PADDING = 10;
+/** Leaves room on the first page for sag, ratings and short notes. */
+const TARGET_TABLE_HEIGHT = 290;
+
+function createFieldLabel({ label, description }: SetupField): LayoutNode {
+    const labelText = createText(label, 'label');
+    if (estimateTextWidth(label, TEXT_STYLES.label) > SHORT_LABEL_WIDTH) {
+        return labelText;
+    }
+    const columns = [
+        { width: SHORT_LABEL_WIDTH, content: labelText },
+        { content: createText(description, 'caption') },
+    ];
+    return createRow(columns, { gap: 0, align: 'center' });
+}
+
+function createFieldRow(field: SetupField, setup: Setup, padding: number): LayoutNode {
+    const isAdjuster = field.kind === 'clicks';
+    const clickCount = getFieldValue(setup, field.key) ?? 0;
+    const label = createStack([
+        createFieldLabel(field),
+        isAdjuster && createSegmentTrack(clickCount, field.maxValue, field.circuit ?? 'textMuted'),
+    ]);
+    const columns = [
+        { content: label },
+        { width: isAdjuster ? 60 : 104, content: createFieldValue(field, setup, 'value', 'right') },
+        { width: 32, content: createText(formatValueCaption(field), 'caption') },
+    ];
+    return createStack([createDivider(), createRow(columns, { gap: 6, padding, align: 'center' })]);
+}
+
+function createRecordedHeading(
+    component: Component,
+    setup: Setup,
+    lengthUnit: LengthUnit,
+): LayoutNode {
+    const model = getRecordedModel(setup, component.end) || component.model;
+    // A setup stores no travel or stroke, so they are unknown for a part that was swapped since.
+    const detail =
+        model === component.model ? describeComponent(component, lengthUnit) : 'No longer fitted';
+    return createComponentHeading(component.end, model, detail);
+}
+
+/** Every value of `setup` in large type, each adjuster drawn on its click range. */
+export function createSetupValueTable(collections: Collections, setup: Setup): LayoutNode {
+    const components = listComponents(getSuspension(collections, setup.bikeId));
+    const fields = filterVisibleFields(getSetupFields(collections, setup.bikeId), [setup]);
+    const fieldsByEnd = groupItems(fields, ({ end }) => end);
+    const rowCount = Math.max(...[...fieldsByEnd.values()].map(({ length }) => length));
+    const spareRowHeight = TARGET_TABLE_HEIGHT / rowCount - TEXT_STYLES.value.lineHeight;
+    const padding = clampNumber(Math.floor(spareRowHeight / 2), 1, MAX_ROW_PADDING);
+
+    return createComponentTable(
+        components.map((component) => ({
+            heading: createRecordedHeading(component, setup, collections.prefs.lengthUnit),
+            cells: (fieldsByEnd.get(component.end) ?? []).map((field) =>
+                createFieldRow(field, setup, padding),
+            ),
+        })),
+    );
+}
