@@ -20,8 +20,8 @@ export type GarageRoutes = PlateRoutes & {
     SessionSummary: { sessionId: string };
     RunEditor: { sessionId: string; runId?: string };
     Run: { runId: string };
-    /** The runs of `firstSessionId` are listed first. */
-    RunSelection: { bikeId: string; firstSessionId?: string };
+    /** The runs of `firstSessionId` are listed first. `purpose` defaults to `compare`. */
+    RunSelection: { bikeId: string; firstSessionId?: string; purpose?: 'compare' | 'export' };
     RunComparison: { bikeId: string; runIds: string[] };
     Timeline: { bikeId: string };
     EventForm: { bikeId: string; eventId?: string };

@@ -10,6 +10,7 @@ import { NotesCard } from '../components/common/NotesCard';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { ExportSheet } from '../components/export/ExportSheet';
 import { NewSessionSheet } from '../components/session/NewSessionSheet';
 import { useBike } from '../hooks/useBike';
 import { useNewSession } from '../hooks/useNewSession';
@@ -20,14 +21,16 @@ import { getRecord } from '../models/records';
 import type { GarageScreenProps } from '../navigation/types';
 import { joinParts } from '../utils/text';
 
+const SHEETS = { newSession: NewSessionSheet, export: ExportSheet };
+
 export function BikeDetailScreen({
     navigation,
     route,
 }: GarageScreenProps<'BikeDetail'>): ReactElement {
     const { bikeId } = route.params;
     const { collections, bike, suspension } = useBike(bikeId);
-    const [openSheet, setOpenSheet] = useState<'newSession' | null>(null);
-    const closeSheet = (): void => setOpenSheet(null);
+    const [openSheet, setOpenSheet] = useState<keyof typeof SHEETS | null>(null);
+    const OpenSheet = openSheet && SHEETS[openSheet];
     const requestNewSession = useNewSession(bikeId, () => setOpenSheet('newSession'));
     const openSession = findOpenSession(collections, bikeId);
     return (
@@ -45,11 +48,7 @@ export function BikeDetailScreen({
                 </ScreenHeader>
             }
             footer={<Button label="New Session" onPress={requestNewSession} />}
-            sheet={
-                openSheet === 'newSession' && (
-                    <NewSessionSheet bikeId={bikeId} onClose={closeSheet} />
-                )
-            }
+            sheet={OpenSheet && <OpenSheet bikeId={bikeId} onClose={() => setOpenSheet(null)} />}
         >
             <ScrollContent>
                 <BikeShortcuts
@@ -63,6 +62,11 @@ export function BikeDetailScreen({
                             label: 'Timeline',
                             icon: 'build',
                             onPress: () => navigation.navigate('Timeline', { bikeId }),
+                        },
+                        {
+                            label: 'Export',
+                            icon: 'ios-share',
+                            onPress: () => setOpenSheet('export'),
                         },
                     ]}
                 />

@@ -9,6 +9,7 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { SwitchRow } from '../components/common/SwitchRow';
 import { TextButton } from '../components/common/TextButton';
+import { ExportSetupButton } from '../components/export/ExportSetupButton';
 import { EndTabs } from '../components/setup/EndTabs';
 import { StepperList } from '../components/setup/StepperList';
 import { useBike } from '../hooks/useBike';
@@ -32,6 +33,7 @@ export function ConditionEditorScreen({
     const { control, editor, baseline } = form;
     const changes = baseline ? getSetupDifferences(editor.fields, baseline, editor.values) : [];
     const tokenChanges = baseline ? getTokenChanges(editor.fields, baseline, editor.values) : [];
+    const hasSetupEdits = changes.length > 0 || editor.invalidFields.length > 0;
     const formerPartsNote = baseline && describeFormerParts(baseline, suspension);
     return (
         <ScreenLayout
@@ -39,7 +41,9 @@ export function ConditionEditorScreen({
                 <ScreenHeader
                     title={conditionId ? 'Edit condition' : 'New condition'}
                     subtitle={`${bike.name} · clicks from closed`}
-                />
+                >
+                    {baseline && !hasSetupEdits && <ExportSetupButton setupId={baseline.id} />}
+                </ScreenHeader>
             }
             footer={
                 <>

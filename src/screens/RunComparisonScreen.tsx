@@ -7,6 +7,7 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { ComparedRunNotes } from '../components/comparison/ComparedRunNotes';
 import { ComparisonHeader } from '../components/comparison/ComparisonHeader';
 import { ComparisonSectionCard } from '../components/comparison/ComparisonSectionCard';
+import { ExportComparisonButton } from '../components/export/ExportComparisonButton';
 import { useBike } from '../hooks/useBike';
 import { createComparison, filterDifferingRows } from '../models/comparison';
 import type { GarageScreenProps } from '../navigation/types';
@@ -35,6 +36,7 @@ export function RunComparisonScreen({ route }: GarageScreenProps<'RunComparison'
                     />
                 </ScreenHeader>
             }
+            footer={<ExportComparisonButton bikeId={bikeId} runIds={runIds} label="Export PDF" />}
         >
             <ComparisonHeader columns={columns} />
             <ScrollContent>

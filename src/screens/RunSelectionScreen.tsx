@@ -6,6 +6,7 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { RunSelectionRow } from '../components/comparison/RunSelectionRow';
+import { ExportComparisonButton } from '../components/export/ExportComparisonButton';
 import { useBike } from '../hooks/useBike';
 import { MAX_COMPARED_RUN_COUNT, MIN_COMPARED_RUN_COUNT } from '../models/comparison';
 import { getRunDetails } from '../models/queries/runQueries';
@@ -18,9 +19,10 @@ export function RunSelectionScreen({
     navigation,
     route,
 }: GarageScreenProps<'RunSelection'>): ReactElement {
-    const { bikeId, firstSessionId } = route.params;
+    const { bikeId, firstSessionId, purpose = 'compare' } = route.params;
     const { collections } = useBike(bikeId);
     const [runIds, setRunIds] = useState<string[]>([]);
+    const canCompare = runIds.length >= MIN_COMPARED_RUN_COUNT;
     const runs = useMemo(() => {
         const bikeRuns = getBikeRuns(collections, bikeId);
         return [
@@ -53,17 +55,24 @@ export function RunSelectionScreen({
         );
     }
 
-    const canCompare = runIds.length >= MIN_COMPARED_RUN_COUNT;
+    function renderFooter(): ReactElement {
+        if (purpose === 'export' && canCompare) {
+            const label = `Export ${runIds.length} runs`;
+            return <ExportComparisonButton bikeId={bikeId} runIds={runIds} label={label} />;
+        }
+        return (
+            <Button
+                label={canCompare ? `Compare ${runIds.length} runs` : 'Choose 2 to 4 runs'}
+                isDisabled={!canCompare}
+                onPress={() => navigation.navigate('RunComparison', { bikeId, runIds })}
+            />
+        );
+    }
+
     return (
         <ScreenLayout
             header={<ScreenHeader title="Choose runs" subtitle="Two to four, from any session" />}
-            footer={
-                <Button
-                    label={canCompare ? `Compare ${runIds.length} runs` : 'Choose 2 to 4 runs'}
-                    isDisabled={!canCompare}
-                    onPress={() => navigation.navigate('RunComparison', { bikeId, runIds })}
-                />
-            }
+            footer={renderFooter()}
         >
             <RecordList
                 items={runs}

@@ -12,6 +12,7 @@ import { Divider } from '../common/Divider';
 import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { TextButton } from '../common/TextButton';
+import { ExportSetupButton } from '../export/ExportSetupButton';
 import { SetupGrid } from '../setup/SetupGrid';
 
 interface SavedSetupCardProps {
@@ -57,6 +58,11 @@ export function SavedSetupCard({
                     />
                 )}
                 <View style={layoutStyles.row}>
+                    <ExportSetupButton
+                        setupId={setup.id}
+                        label={`Export ${title}`}
+                        color="textMuted"
+                    />
                     {condition && (
                         <IconButton
                             icon="content-copy"

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCollections } from '../../hooks/useCollections';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import type { Collections } from '../../models/collections';
+import { getRunDetails, summarizeRunChanges } from '../../models/queries/runQueries';
+import {
+    describeSprings,
+    formatSetupTitle,
+    getCurrentSetups,
+} from '../../models/queries/setupQueries';
+import type { Setup } from '../../models/setup';
+import { isChangeFlagged } from '../../models/setupChanges';
+import { FLAGGED_VALUE_NOTE } from '../../models/setupFields';
+import { formatFullDate } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { layoutStyles } from '../common/layoutStyles';
+import { TextButton } from '../common/TextButton';
+import { ExportOption } from './ExportOption';
+
+interface SetupOptionsProps {
+    bikeId: string;
+    exportingSetupId: string | null;
+    onSelect: (setupId: string) => void;
+    onBack: () => void;
+}
+
+/** The bike's baselines and newest runs. */
+export function SetupOptions({
+    bikeId,
+    exportingSetupId,
+    onSelect,
+    onBack,
+}: SetupOptionsProps): ReactElement {
+    const collections = useCollections();
+    useHardwareBack(onBack);
+    return (
+        <>
+            <View style={layoutStyles.row}>
+                <TextButton icon="arrow-back" label="All documents" onPress={onBack} />
+            </View>
+            {getCurrentSetups(collections, bikeId).map((setup) => (
+                <ExportOption
+                    key={setup.id}
+                    icon={setup.baselineConditionId ? 'tune' : 'flag'}
+                    title={formatSetupTitle(collections, setup)}
+                    subtitle={describeSetup(collections, setup)}
+                    isBusy={setup.id === exportingSetupId}
+                    onPress={() => onSelect(setup.id)}
+                />
+            ))}
+            <AppText variant="caption" color="textMuted" isCentered>
+                For an older run, open the run and export it from there.
+            </AppText>
+        </>
+    );
+}
+
+function describeSetup(collections: Collections, setup: Setup): string {
+    const run = collections.runs.findLast(({ setupId }) => setupId === setup.id);
+    if (!run) {
+        return describeSprings(collections, setup);
+    }
+    const details = getRunDetails(collections, run);
+    return joinParts([
+        formatFullDate(run.createdAt),
+        summarizeRunChanges(details),
+        details.changes.some(isChangeFlagged) && FLAGGED_VALUE_NOTE,
+    ]);
+}
