@@ -22,6 +22,7 @@ export default defineConfig({
     projects: [
         { name: 'e2e', testMatch: '*.spec.ts' },
         { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+        { name: 'benchmark', testDir: 'benchmark', testMatch: 'screens.ts', timeout: 600_000 },
     ],
     webServer: previewUrl
         ? undefined

@@ -61,15 +61,24 @@ export function createComponentSpec(
     return { ...NEW_BIKE_SPEC.fork, adjusters: [...adjusterByKey.values()], ...spec };
 }
 
+function createSampleIdGenerator(): () => string {
+    let idCount = 0;
+    return () => {
+        idCount += 1;
+        return `sample-${idCount}`;
+    };
+}
+
 /** Builds data for the preview and the tests through the app's own operations. */
 export class NotebookBuilder {
     collections: Collections = EMPTY_COLLECTIONS;
     /** The time of the next operation. */
     now: Date;
-    private idCount = 0;
+    private readonly generateId: () => string;
 
-    constructor(now: Date) {
+    constructor(now: Date, generateId = createSampleIdGenerator()) {
         this.now = now;
+        this.generateId = generateId;
         this.applyOperation(updatePrefs, { isDisclaimerAccepted: true });
     }
 
@@ -158,12 +167,7 @@ export class NotebookBuilder {
         this.collections = { ...this.collections, serviceEvents };
     }
 
-    private generateId(): string {
-        this.idCount += 1;
-        return `sample-${this.idCount}`;
-    }
-
     private createContext(): OperationContext {
-        return { now: this.now, generateId: () => this.generateId() };
+        return { now: this.now, generateId: this.generateId };
     }
 }

@@ -91,17 +91,21 @@ export interface Clock {
     getCurrentTime: () => Date;
 }
 
-export interface AppServices {
+/** The services that the store and the backup use. */
+export interface DataServices {
     repository: Repository;
-    pdf: PdfService;
     fileSharing: FileSharingService;
+    photoStorage: PhotoStorageService;
+    clock: Clock;
+    generateId: () => string;
+}
+
+export interface AppServices extends DataServices {
+    pdf: PdfService;
     documentPicker: DocumentPickerService;
     photoPicker: PhotoPickerService;
-    photoStorage: PhotoStorageService;
     /** Mounted below the date field while the rider picks a day. */
     DatePicker: ComponentType<DatePickerProps>;
     haptics: HapticsService;
     wakeLock: WakeLockService;
-    clock: Clock;
-    generateId: () => string;
 }

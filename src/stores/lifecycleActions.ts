@@ -1,5 +1,5 @@
 import { EMPTY_COLLECTIONS } from '../models/collections';
-import type { AppServices } from '../services/types';
+import type { DataServices } from '../services/types';
 import type { NotebookStateApi } from './notebookState';
 import type { TransactionQueue } from './transactionQueue';
 
@@ -10,7 +10,7 @@ export interface LifecycleActions {
 }
 
 export function createLifecycleActions(
-    { repository }: AppServices,
+    { repository }: DataServices,
     state: NotebookStateApi,
     { enqueueTask, applySessionTimeouts }: TransactionQueue,
 ): LifecycleActions {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { EMPTY_COLLECTIONS } from '../models/collections';
-import type { AppServices } from '../services/types';
+import type { DataServices } from '../services/types';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
 import type { NotebookState, NotebookStateApi } from './notebookState';
 import { createPhotoActions, type PhotoActions } from './photoActions';
@@ -15,7 +15,7 @@ export interface NotebookStore {
     actions: NotebookActions;
 }
 
-export function createNotebookStore(services: AppServices): NotebookStore {
+export function createNotebookStore(services: DataServices): NotebookStore {
     const state = createStore<NotebookState>(() => ({
         loadStatus: 'loading',
         loadError: null,

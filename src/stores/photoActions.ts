@@ -1,6 +1,6 @@
 import { setEventPhoto } from '../models/operations/eventOperations';
 import { setRunPhoto } from '../models/operations/runFeedbackOperations';
-import type { AppServices } from '../services/types';
+import type { DataServices } from '../services/types';
 import { ignorePhotoCleanupError } from './photoCleanup';
 import type { TransactionQueue } from './transactionQueue';
 
@@ -11,7 +11,7 @@ export interface PhotoActions {
 }
 
 export function createPhotoActions(
-    { photoStorage, generateId }: AppServices,
+    { photoStorage, generateId }: DataServices,
     { enqueueTask, applyOperation }: TransactionQueue,
 ): PhotoActions {
     // One task covers both steps, so that no cleanup sees the file before its reference.

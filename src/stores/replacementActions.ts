@@ -2,7 +2,7 @@ import { EMPTY_COLLECTIONS, type Collections } from '../models/collections';
 import { closeTimedOutSessions } from '../models/operations/sessionOperations';
 import type { Backup, PhotoProgressListener } from '../services/backup/backupFormat';
 import { listBackupPhotos } from '../services/backup/backupSummary';
-import type { AppServices } from '../services/types';
+import type { DataServices } from '../services/types';
 import type { NotebookStateApi } from './notebookState';
 import { deletePhotos, deleteUnreferencedPhotos, ignorePhotoCleanupError } from './photoCleanup';
 import type { TransactionQueue } from './transactionQueue';
@@ -15,7 +15,7 @@ export interface ReplacementActions {
 }
 
 export function createReplacementActions(
-    { repository, photoStorage, fileSharing, clock }: AppServices,
+    { repository, photoStorage, fileSharing, clock }: DataServices,
     state: NotebookStateApi,
     { enqueueTask }: TransactionQueue,
 ): ReplacementActions {

@@ -2,7 +2,7 @@ import type { CollectionChanges } from '../models/collections';
 import type { Operation } from '../models/operations/operation';
 import { closeTimedOutSessions } from '../models/operations/sessionOperations';
 import { hasDroppedPhoto } from '../models/queries/photoQueries';
-import type { AppServices } from '../services/types';
+import type { DataServices } from '../services/types';
 import type { NotebookStateApi } from './notebookState';
 import { deleteUnreferencedPhotos, ignorePhotoCleanupError } from './photoCleanup';
 
@@ -16,7 +16,7 @@ export interface TransactionQueue {
 }
 
 export function createTransactionQueue(
-    services: AppServices,
+    services: DataServices,
     state: NotebookStateApi,
 ): TransactionQueue {
     const { repository, photoStorage, clock, generateId } = services;

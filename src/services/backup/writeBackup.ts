@@ -1,7 +1,7 @@
 import type { Collections } from '../../models/collections';
 import { getReferencedPhotoNames } from '../../models/queries/photoQueries';
 import { formatCalendarDay } from '../../utils/dates';
-import type { AppServices, StoredPhoto } from '../types';
+import type { DataServices, StoredPhoto } from '../types';
 import { BackupError } from './backupError';
 import {
     BACKUP_APP_ID,
@@ -23,7 +23,7 @@ export interface BackupPlan {
 }
 
 export async function planBackup(
-    { clock, photoStorage }: AppServices,
+    { clock, photoStorage }: DataServices,
     collections: Collections,
 ): Promise<BackupPlan> {
     const storedPhotos = await photoStorage.listPhotos();
@@ -54,7 +54,7 @@ export function calculateBackupBytes({ jsonPrefix, photos }: BackupPlan): number
 
 /** Resolves with the file's URI. A file that import would refuse is rejected with a BackupError. */
 export async function writeBackup(
-    { fileSharing, photoStorage }: AppServices,
+    { fileSharing, photoStorage }: DataServices,
     plan: BackupPlan,
     onProgress?: PhotoProgressListener,
 ): Promise<string> {
