@@ -1,6 +1,6 @@
 import type { RunDetails } from './queries/runQueries';
 import type { Run } from './run';
-import { getFieldValue } from './setup';
+import { getFieldValue, type SetupValues } from './setup';
 import { areSetupsEqual } from './setupChanges';
 import type { SetupField } from './setupFields';
 
@@ -17,6 +17,12 @@ export function getBracketedFields(
 ): SetupField[] {
     const changedKeys = new Set([...runs].reverse().flatMap((run) => run.changedFields));
     return [...changedKeys].flatMap((key) => fields.find((field) => field.key === key) ?? []);
+}
+
+/** Lists the distinct values of `field` in `setups`, in ascending order. */
+export function getTriedValues(field: SetupField, setups: readonly SetupValues[]): number[] {
+    const values = new Set(setups.flatMap((setup) => getFieldValue(setup, field.key) ?? []));
+    return [...values].sort((left, right) => left - right);
 }
 
 /**

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { TextButton } from '../components/common/TextButton';
+import { ExportSetupButton } from '../components/export/ExportSetupButton';
 import { PhotoField } from '../components/photo/PhotoField';
 import { ImpressionField } from '../components/run/ImpressionField';
 import { RatingsCard } from '../components/run/RatingsCard';
@@ -59,6 +60,7 @@ export function RunScreen({ navigation, route }: GarageScreenProps<'Run'>): Reac
                     title={formatRunTitle(run)}
                     subtitle={`${condition.name} · ${formatFullDate(run.createdAt)}, ${formatTime(run.createdAt)}`}
                 >
+                    <ExportSetupButton setupId={setup.id} />
                     {isOpen && (
                         <IconButton
                             icon="edit"

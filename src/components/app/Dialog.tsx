@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { DialogOptions } from '../../hooks/useDialog';
 import { defineStyles, RADIUS, SPACE } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { ModalOverlay } from '../common/ModalOverlay';
 import { TextButton } from '../common/TextButton';
+import { DialogFrame } from './DialogFrame';
 
 interface DialogProps extends DialogOptions {
     onClose: () => void;
@@ -21,61 +21,43 @@ export function Dialog({
 }: DialogProps): ReactElement {
     const styles = useStyles();
     return (
-        <ModalOverlay role="alertdialog" label={title} onDismiss={onClose} style={styles.overlay}>
-            <ScrollView
-                style={styles.dialog}
-                contentContainerStyle={styles.content}
-                alwaysBounceVertical={false}
-            >
-                <AppText role="heading" variant="heading">
-                    {title}
-                </AppText>
-                <AppText color="textMuted">{message}</AppText>
-                {details.length > 0 && (
-                    <View style={styles.details}>
-                        {details.map((detail, index) => (
-                            <AppText key={index} variant="label" style={styles.detail}>
-                                {detail}
-                            </AppText>
-                        ))}
-                    </View>
-                )}
-                <View style={styles.actions}>
-                    {actions.map(({ label, variant, onPress }) => (
-                        <Button
-                            key={label}
-                            label={label}
-                            variant={variant}
-                            onPress={() => {
-                                onClose();
-                                onPress();
-                            }}
-                        />
+        <DialogFrame role="alertdialog" label={title} onDismiss={onClose}>
+            <AppText role="heading" variant="heading">
+                {title}
+            </AppText>
+            <AppText color="textMuted">{message}</AppText>
+            {details.length > 0 && (
+                <View style={styles.details}>
+                    {details.map((detail, index) => (
+                        <AppText key={index} variant="label" style={styles.detail}>
+                            {detail}
+                        </AppText>
                     ))}
-                    {actions.length > 0 ? (
-                        <TextButton label={dismissLabel} color="textMuted" onPress={onClose} />
-                    ) : (
-                        <Button label={dismissLabel} variant="secondary" onPress={onClose} />
-                    )}
                 </View>
-            </ScrollView>
-        </ModalOverlay>
+            )}
+            <View style={styles.actions}>
+                {actions.map(({ label, variant, onPress }) => (
+                    <Button
+                        key={label}
+                        label={label}
+                        variant={variant}
+                        onPress={() => {
+                            onClose();
+                            onPress();
+                        }}
+                    />
+                ))}
+                {actions.length > 0 ? (
+                    <TextButton label={dismissLabel} color="textMuted" onPress={onClose} />
+                ) : (
+                    <Button label={dismissLabel} variant="secondary" onPress={onClose} />
+                )}
+            </View>
+        </DialogFrame>
     );
 }
 
 const useStyles = defineStyles((palette) => ({
-    overlay: { alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
-    dialog: {
-        width: '100%',
-        maxWidth: 350,
-        maxHeight: '85%',
-        flexGrow: 0,
-        borderWidth: 1,
-        borderColor: palette.border,
-        borderRadius: RADIUS.sheet,
-        backgroundColor: palette.surface,
-    },
-    content: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.lg },
     details: {
         gap: SPACE.sm,
         padding: SPACE.lg,

@@ -10,7 +10,7 @@ import {
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { defineStyles } from '../../theme';
 
-interface ModalOverlayProps {
+export interface ModalOverlayProps {
     role: 'dialog' | 'alertdialog';
     label: string;
     onDismiss: () => void;

@@ -18,6 +18,7 @@ export function RunHeadline({ details }: { details: RunDetails }): ReactElement 
             </AppText>
             <RunTags details={details} />
             <View style={styles.rating}>
+                {details.run.photoUri !== null && <Icon name="photo" color="textMuted" size={18} />}
                 <OverallRating ratings={details.run.ratings} />
             </View>
         </View>

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { getFieldValue, type Setup } from '../../models/setup';
+import { getTriedValues } from '../../models/bracket';
+import type { Setup } from '../../models/setup';
 import {
     formatFieldName,
     formatFieldValue,
@@ -45,9 +46,6 @@ export function FieldsTriedCard({ triedFields, setups }: FieldsTriedCardProps): 
 }
 
 function formatTriedValues(field: SetupField, setups: Setup[]): string {
-    const values = new Set(setups.flatMap((setup) => getFieldValue(setup, field.key) ?? []));
-    const texts = [...values]
-        .sort((left, right) => left - right)
-        .map((value) => formatFieldValue(field, value));
+    const texts = getTriedValues(field, setups).map((value) => formatFieldValue(field, value));
     return joinParts([joinParts(texts), field.unit.symbol], ' ');
 }

@@ -1,4 +1,4 @@
-import { getBracketedFields } from '../../../models/bracket';
+import { getBracketedFields, getTriedValues } from '../../../models/bracket';
 import type { Collections } from '../../../models/collections';
 import { getSetupFields, getSuspension } from '../../../models/queries/bikeQueries';
 import { getBikeSessions, getSessionRuns } from '../../../models/queries/sessionQueries';
@@ -6,7 +6,7 @@ import { calculateRatingAverage, RATING_KEYS, RATING_LABELS } from '../../../mod
 import { getRecord } from '../../../models/records';
 import { isMultiChange, type Run } from '../../../models/run';
 import type { Session } from '../../../models/session';
-import { describeFormerParts, getFieldValue, type Setup } from '../../../models/setup';
+import { describeFormerParts, type Setup } from '../../../models/setup';
 import {
     formatFieldName,
     formatFieldValue,
@@ -53,12 +53,9 @@ function describeRunCounts(session: Session, runs: Run[]): string {
 
 /** For example `LSC F 8, 10, 12`. */
 function describeTriedValues(field: SetupField, setups: Setup[]): string {
-    const values = new Set(setups.flatMap((setup) => getFieldValue(setup, field.key) ?? []));
-    const texts = [...values]
-        .sort((left, right) => left - right)
-        .map((value) =>
-            markFlaggedText(formatFieldValue(field, value), isValueFlagged(field, value)),
-        );
+    const texts = getTriedValues(field, setups).map((value) =>
+        markFlaggedText(formatFieldValue(field, value), isValueFlagged(field, value)),
+    );
     return joinParts([formatFieldName(field), texts.join(', '), field.unit.symbol], ' ');
 }
 

@@ -4,6 +4,15 @@ import { pressExportButton } from '../support/exportInteractions';
 import { pressButtons } from '../support/interactions';
 import { renderSampleApp } from '../support/renderApp';
 
+describe('direct export of a run', () => {
+    it('exports from the run screen', async () => {
+        const services = await renderSampleApp();
+        await pressButtons(/^Open session/, 'Run 2');
+        await pressExportButton('Export setup card');
+        expect(getExportedText(services)).toContain('Run 2 · Dry rocky');
+    });
+});
+
 describe('direct export of a baseline', () => {
     it('exports from the condition editor', async () => {
         const services = await renderSampleApp();
