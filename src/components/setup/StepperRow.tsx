@@ -3,16 +3,25 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import type { FieldControl } from '../../hooks/useSetupEditor';
 import { getFieldValue, type SetupValues } from '../../models/setup';
 import { isValueFlagged, type SetupField } from '../../models/setupFields';
-import { defineStyles, RADIUS, SPACE, useFontScale, type ColorRole } from '../../theme';
+import {
+    defineStyles,
+    RADIUS,
+    SPACE,
+    TOUCH_TARGET,
+    useFontScale,
+    type ColorRole,
+} from '../../theme';
 import { FieldError } from '../common/FieldError';
 import { layoutStyles } from '../common/layoutStyles';
 import { FlaggedValueNote } from './FlaggedValueNote';
 import { StepperButton } from './StepperButton';
 import { StepperLabels } from './StepperLabels';
-import { StepperValue } from './StepperValue';
+import { StepperValue, VALUE_OUTER_WIDTH } from './StepperValue';
 
 // A fixed basis keeps the buttons from moving when the baseline hint appears.
 const LABELS_BASIS = 108;
+// Yoga measures a row with a growing child at the full width, so an automatic basis always wraps.
+const STEPPER_BASIS = 2 * TOUCH_TARGET.large + VALUE_OUTER_WIDTH;
 
 interface StepperRowProps {
     field: SetupField;
@@ -103,5 +112,5 @@ const useStyles = defineStyles((palette) => ({
     invalidRow: { borderColor: palette.danger },
     // The labels take the spare width of a shared line; a wrapped stepper fills its own line.
     labels: { flexGrow: 100, flexShrink: 1, gap: 2 },
-    stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+    stepper: { flexBasis: STEPPER_BASIS, flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
 }));

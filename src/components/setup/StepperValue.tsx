@@ -76,9 +76,16 @@ export function StepperValue({
 }
 
 const VALUE_WIDTH = 68;
+const VALUE_MARGIN = SPACE.xs;
+export const VALUE_OUTER_WIDTH = VALUE_WIDTH + 2 * VALUE_MARGIN;
 
 const useStyles = defineStyles((palette) => ({
-    value: { minWidth: VALUE_WIDTH, flexGrow: 1, alignItems: 'center', marginHorizontal: SPACE.xs },
+    value: {
+        minWidth: VALUE_WIDTH,
+        flexGrow: 1,
+        alignItems: 'center',
+        marginHorizontal: VALUE_MARGIN,
+    },
     emptyInput: { borderRadius: RADIUS.input, backgroundColor: palette.background },
     input: {
         width: VALUE_WIDTH,
