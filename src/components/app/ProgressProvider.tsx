@@ -1,9 +1,9 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { hideToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useAppContext';
 import { ProgressContext, type RunWithProgress } from '../../hooks/useProgress';
-import { layoutStyles } from '../common/layoutStyles';
+import { ModalUnderlay } from '../common/ModalUnderlay';
 import { ProgressDialog, type ProgressDialogProps } from './ProgressDialog';
 
 export function ProgressProvider({ children }: { children: ReactNode }): ReactElement {
@@ -31,9 +31,7 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactEl
 
     return (
         <ProgressContext value={runWithProgress}>
-            <View aria-hidden={progress !== null} style={layoutStyles.fill}>
-                {children}
-            </View>
+            <ModalUnderlay isCovered={progress !== null}>{children}</ModalUnderlay>
             {progress && <ProgressDialog {...progress} />}
         </ProgressContext>
     );

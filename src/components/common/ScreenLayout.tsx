@@ -11,6 +11,7 @@ import {
 } from '../../theme';
 import { DoubleTapOverlay } from './DoubleTapOverlay';
 import { layoutStyles } from './layoutStyles';
+import { ModalUnderlay } from './ModalUnderlay';
 
 interface ScreenLayoutProps {
     header?: ReactNode;
@@ -39,9 +40,9 @@ export function ScreenLayout({
     const bottomInset = hasTabBar ? 0 : insets.bottom;
     return (
         <View style={styles.screen}>
-            <View
-                aria-hidden={Boolean(sheet)}
-                style={[layoutStyles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}
+            <ModalUnderlay
+                isCovered={Boolean(sheet)}
+                style={{ paddingTop: insets.top, paddingBottom: bottomInset }}
             >
                 <FontScaleLimitContext value={LIMITED_FONT_SCALE}>{header}</FontScaleLimitContext>
                 <FooterHeightContext value={footer ? footerHeight : 0}>
@@ -60,7 +61,7 @@ export function ScreenLayout({
                         </View>
                     </KeyboardStickyView>
                 ) : null}
-            </View>
+            </ModalUnderlay>
             {sheet}
         </View>
     );
