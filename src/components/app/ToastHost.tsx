@@ -40,9 +40,18 @@ function ToastCard({ type, text1, isVisible, props }: ToastParams): ReactElement
             <AppText variant="label" style={styles.message}>
                 {text1}
             </AppText>
-            {props.onRetry && <TextButton label="Retry" onPress={props.onRetry} />}
+            {/* The library's swipe handler captures a touch that moves by more than 2 pt. */}
+            {props.onRetry && (
+                <TextButton label="Retry" isCancelable={false} onPress={props.onRetry} />
+            )}
             {isError && (
-                <IconButton icon="close" label="Dismiss" color="textMuted" onPress={hideToast} />
+                <IconButton
+                    icon="close"
+                    label="Dismiss"
+                    color="textMuted"
+                    isCancelable={false}
+                    onPress={hideToast}
+                />
             )}
         </View>
     );

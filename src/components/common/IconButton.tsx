@@ -11,6 +11,8 @@ interface IconButtonProps {
     color?: ColorRole;
     backgroundColor?: ColorRole;
     isBusy?: boolean;
+    /** False keeps the press when an ancestor's pan responder requests the touch. */
+    isCancelable?: boolean;
 }
 
 export function IconButton({
@@ -20,12 +22,14 @@ export function IconButton({
     color = 'text',
     backgroundColor,
     isBusy = false,
+    isCancelable,
 }: IconButtonProps): ReactElement {
     const palette = usePalette();
     return (
         <Touchable
             aria-label={label}
             aria-busy={isBusy}
+            cancelable={isCancelable}
             onPress={onPress}
             style={[
                 styles.button,

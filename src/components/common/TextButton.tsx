@@ -13,6 +13,8 @@ interface TextButtonProps {
     accessibilityLabel?: string;
     icon?: IconName;
     color?: ColorRole;
+    /** False keeps the press when an ancestor's pan responder requests the touch. */
+    isCancelable?: boolean;
 }
 
 export function TextButton({
@@ -21,10 +23,12 @@ export function TextButton({
     accessibilityLabel = label,
     icon,
     color = 'accentText',
+    isCancelable,
 }: TextButtonProps): ReactElement {
     return (
         <Touchable
             aria-label={accessibilityLabel}
+            cancelable={isCancelable}
             onPress={onPress}
             style={[layoutStyles.row, styles.button]}
         >
