@@ -33,6 +33,8 @@ export function ChipGroup<Value extends string>({
                         role="radio"
                         aria-label={option.label}
                         aria-checked={isSelected}
+                        // VoiceOver and TalkBack do not read the label of the group.
+                        accessibilityHint={label}
                         onPress={() => onChange(option.value)}
                         style={[styles.chip, isSelected && styles.selectedChip]}
                     >

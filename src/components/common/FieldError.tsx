@@ -7,7 +7,8 @@ export function FieldError({ message }: { message?: string | null }): ReactEleme
         return null;
     }
     return (
-        <View role="alert" aria-live="polite">
+        // A flattened view has no native node to be the live region.
+        <View role="alert" aria-live="polite" collapsable={false}>
             <IconNote icon="error" color="danger" text={message} />
         </View>
     );

@@ -28,6 +28,8 @@ export function SegmentedControl<Value extends string>({
                         role="radio"
                         aria-label={option.label}
                         aria-checked={isSelected}
+                        // VoiceOver and TalkBack do not read the label of the group.
+                        accessibilityHint={label}
                         onPress={() => onChange(option.value)}
                         style={[
                             styles.segment,
