@@ -42,7 +42,12 @@ export function GarageStack(): ReactElement {
             <Stack.Screen name="RunComparison" component={RunComparisonScreen} />
             <Stack.Screen name="Timeline" component={TimelineScreen} />
             <Stack.Screen name="EventForm" component={EventFormScreen} />
-            <Stack.Screen name="Photo" component={PhotoScreen} />
+            <Stack.Screen
+                name="Photo"
+                component={PhotoScreen}
+                // From iOS 26 a drag anywhere goes back by default, which competes with panning.
+                options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Plate" component={PlateScreen} />
         </Stack.Navigator>
     );
