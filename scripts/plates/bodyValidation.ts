@@ -7,7 +7,7 @@ const BLOCK_TYPES = ['heading', 'list'];
 const NESTABLE_TYPES = ['paragraph', 'list_item', 'space', 'text', 'strong', 'em'];
 
 /** Counts the heading's words, but not list markers or free-standing symbols. */
-export function countWords(markdown: string): number {
+function countWords(markdown: string): number {
     return markdown
         .replace(/^\d+\. /gm, '')
         .split(/\s+/)

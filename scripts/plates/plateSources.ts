@@ -14,7 +14,7 @@ export interface CompiledPlate {
     svg: string;
 }
 
-export interface CompilationResult {
+interface CompilationResult {
     plates: CompiledPlate[];
     errors: string[];
 }
@@ -40,12 +40,12 @@ function parsePlateId(sourcePath: string): number {
 /** sourcePath is relative to content/plates. Throws when the source is invalid. */
 export function compilePlate(sourcePath: string, source: string): CompiledPlate {
     if (!FILE_NAME_PATTERN.test(path.basename(sourcePath))) {
-        throw new Error('File name must match <nnn>-<slug>.md');
+        throw new Error(`File name must match <nnn>-<slug>.md: sourcePath=${sourcePath}`);
     }
     const [, frontMatter, markdown] =
         FRONT_MATTER_PATTERN.exec(source.replaceAll('\r\n', '\n')) ?? [];
     if (!frontMatter || !markdown) {
-        throw new Error('Source must have YAML front matter and a body');
+        throw new Error(`Source must have YAML front matter and a body: sourcePath=${sourcePath}`);
     }
     const { diagram, series, ...fields } = frontMatterSchema.parse(parseYaml(frontMatter));
     const id = parsePlateId(sourcePath);

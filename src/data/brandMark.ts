@@ -11,7 +11,7 @@ export const BRAND_MARK_COLORS = {
     sagScale: '#F7F3E8',
 };
 
-export type BrandMarkColors = typeof BRAND_MARK_COLORS;
+type BrandMarkColors = typeof BRAND_MARK_COLORS;
 
 const SLANT_DEGREES = -25;
 

@@ -3,7 +3,7 @@ import type { Canvas } from './Canvas';
 import { getAngleDegrees, getPolarPoint, sampleInterval, type Point } from './geometry';
 import { blendColor, COLORS } from './palette';
 
-export interface FrameStyle {
+interface FrameStyle {
     isHardtail: boolean;
     hasLevelCranks: boolean;
     /** Replaces every colour of the frame. */

@@ -7,7 +7,7 @@ import { drawAreaLabel, drawPointLabel } from './labelPlacement';
 import { blendColor, COLORS } from './palette';
 import { measureText } from './typography';
 
-export interface ChartCurve extends CurveStyle {
+interface ChartCurve extends CurveStyle {
     points: readonly Point[];
     style?: 'line' | 'dots' | 'connected';
 }

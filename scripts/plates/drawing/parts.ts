@@ -2,7 +2,7 @@ import type { Canvas } from './Canvas';
 import { createRange, createScale, type Box, type Interval, type Point } from './geometry';
 import { blendColor, COLORS } from './palette';
 
-export interface CoilStyle {
+interface CoilStyle {
     diameter: number;
     wireWidth: number;
     turnCount: number;

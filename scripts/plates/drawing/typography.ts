@@ -2,14 +2,14 @@ import path from 'node:path';
 
 import { openSync, type Font } from 'fontkit';
 
-export type FontWeight = 'medium' | 'bold';
+type FontWeight = 'medium' | 'bold';
 
 export interface FontStyle {
     size?: number;
     weight?: FontWeight;
 }
 
-export interface TextOutline {
+interface TextOutline {
     /** SVG path data, with the origin at the left end of the baseline. */
     pathData: string;
     width: number;

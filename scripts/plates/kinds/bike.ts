@@ -156,7 +156,7 @@ function createAnchors(
         const columnSide = x < CENTER_X ? 'left' : 'right';
         return [x, y, rider ? columnSide : side, labelOffset];
     };
-    const anchorJoints = (
+    const createJointAnchor = (
         side: 'top' | 'bottom',
         first: Joint,
         second = first,
@@ -168,24 +168,24 @@ function createAnchors(
         ];
         return createAnchor([(firstX + secondX) / 2, (firstY + secondY) / 2], side, labelOffset);
     };
-    const anchorTyre = (axle: Joint): Anchor =>
+    const createTyreAnchor = (axle: Joint): Anchor =>
         createAnchor(getPolarPoint(getContactPoint(pose, axle, slopeDegrees), 4, -90), 'bottom');
     return {
-        fork: anchorJoints('top', 'crown', 'seal', 34),
-        lowers: anchorJoints('bottom', 'seal', 'dropout'),
-        saddle: anchorJoints('top', 'saddle', 'saddleTail'),
-        handlebar: anchorJoints('top', 'grip'),
-        headTube: anchorJoints('top', 'headTop', 'crown', 34),
-        frame: anchorJoints('bottom', 'downTubeBend', 'downTubeTop'),
-        bottomBracket: anchorJoints('bottom', 'bottomBracket'),
-        frontAxle: anchorJoints('bottom', 'frontAxle'),
-        rearAxle: anchorJoints('bottom', 'rearAxle'),
-        frontTyre: anchorTyre('frontAxle'),
-        rearTyre: anchorTyre('rearAxle'),
+        fork: createJointAnchor('top', 'crown', 'seal', 34),
+        lowers: createJointAnchor('bottom', 'seal', 'dropout'),
+        saddle: createJointAnchor('top', 'saddle', 'saddleTail'),
+        handlebar: createJointAnchor('top', 'grip'),
+        headTube: createJointAnchor('top', 'headTop', 'crown', 34),
+        frame: createJointAnchor('bottom', 'downTubeBend', 'downTubeTop'),
+        bottomBracket: createJointAnchor('bottom', 'bottomBracket'),
+        frontAxle: createJointAnchor('bottom', 'frontAxle'),
+        rearAxle: createJointAnchor('bottom', 'rearAxle'),
+        frontTyre: createTyreAnchor('frontAxle'),
+        rearTyre: createTyreAnchor('rearAxle'),
         ...(!hardtail && {
-            shock: anchorJoints('top', 'shockTop', 'shockBottom', 14),
-            mainPivot: anchorJoints('bottom', 'mainPivot', 'mainPivot', 40),
-            linkage: anchorJoints('top', 'rockerRear', 'rockerRear', -50),
+            shock: createJointAnchor('top', 'shockTop', 'shockBottom', 14),
+            mainPivot: createJointAnchor('bottom', 'mainPivot', 'mainPivot', 40),
+            linkage: createJointAnchor('top', 'rockerRear', 'rockerRear', -50),
         }),
     };
 }

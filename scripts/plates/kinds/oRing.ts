@@ -149,7 +149,7 @@ export const oRing = defineKind(schema, (canvas, { rows, ruler, callouts }) => {
             drawDimension(canvas, [scaleX(span.to), scaleX(span.from)], spanY, span.side, span);
         }
         const side = ruler ? 'top' : 'bottom';
-        const anchorRing = (positionMm?: number): Anchor | undefined =>
+        const createRingAnchor = (positionMm?: number): Anchor | undefined =>
             positionMm === undefined
                 ? undefined
                 : [scaleX(positionMm) - RING_WIDTH / 2, y + (ruler ? -23 : 23), side];
@@ -159,7 +159,7 @@ export const oRing = defineKind(schema, (canvas, { rows, ruler, callouts }) => {
             {
                 crown: [30, y - 12, 'top'],
                 stanchion: [76, y, side],
-                oRing: anchorRing(row.ringMm),
+                oRing: createRingAnchor(row.ringMm),
                 mark: row.mark && [scaleX(row.mark.atMm), y + 3, side],
                 dustSeal: [SEAL_X + 5, y - 21, 'top'],
                 lowers: [312, y + 23, 'bottom'],

@@ -13,7 +13,7 @@ export interface Oscillator {
     loads: { from: number; to: number; pct: number }[];
 }
 
-export interface MotionSample {
+interface MotionSample {
     time: number;
     position: number;
     speed: number;

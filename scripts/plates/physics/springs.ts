@@ -13,7 +13,7 @@ export interface AirSpring {
     secondChamber?: { psi: number; cc: number };
 }
 
-export interface CoilSpring {
+interface CoilSpring {
     newtonsPerMm: number;
     preloadMm: number;
     /** Fractional increase of the rate per 100 mm of deflection. */

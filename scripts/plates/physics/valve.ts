@@ -1,5 +1,5 @@
 /** A bleed orifice in parallel with a shim stack. All quantities are dimensionless. */
-export interface Valve {
+interface Valve {
     /** Orifice area: the orifice passes bleed * sqrt(force). */
     bleed: number;
     /** Force at which the shims start to lift. */
