@@ -12,13 +12,13 @@ export interface Unit {
     suffixPattern: RegExp;
 }
 
-export interface QuantityFormat {
+interface QuantityFormat {
     unit: Unit;
     /** Stored values, in order of precedence, that their displayed form resolves back to. */
     references: readonly (number | null)[];
 }
 
-export interface QuantityRule extends QuantityFormat {
+interface QuantityRule extends QuantityFormat {
     minValue: number;
     maxValue: number;
 }

@@ -4,6 +4,12 @@ export function formatCount(count: number, singularNoun: string): string {
     return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
+export function formatNonZeroCounts(countByNoun: Record<string, number>): string[] {
+    return Object.entries(countByNoun).flatMap(([noun, count]) =>
+        count > 0 ? formatCount(count, noun) : [],
+    );
+}
+
 export function capitalizeText(text: string): string {
     return text.charAt(0).toUpperCase() + text.slice(1);
 }

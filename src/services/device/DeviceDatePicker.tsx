@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { formatCalendarDay, parseCalendarDay } from '../../utils/dates';
 import type { DatePickerProps } from '../types';
-import { ignoreRejection } from './ignoreRejection';
+import { ignoreRejection } from '../../utils/promises';
 
 export function InlineDatePicker({
     value,

@@ -9,12 +9,13 @@ import { devicePdf } from './devicePdf';
 import { devicePhotoPicker } from './devicePhotoPicker';
 import { devicePhotoStorage } from './devicePhotoStorage';
 import { createDeviceWakeLock } from './deviceWakeLock';
-import { deleteTemporaryFiles } from './directories';
+import { deleteExpiredExports, deleteTemporaryFiles } from './directories';
 import { generateUuid } from './generateUuid';
 
 /** Call once, at launch: it also deletes the temporary files of the previous process. */
 export function createDeviceServices(): AppServices {
     deleteTemporaryFiles();
+    deleteExpiredExports();
     return {
         repository: createAsyncStorageRepository(AsyncStorage, generateUuid),
         pdf: devicePdf,

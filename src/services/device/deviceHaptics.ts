@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import type { HapticsService } from '../types';
-import { ignoreRejection } from './ignoreRejection';
+import { ignoreRejection } from '../../utils/promises';
 
 export const deviceHaptics: HapticsService = {
     playTick: () => ignoreRejection(selectionAsync()),

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { WakeLockService } from '../types';
-import { ignoreRejection } from './ignoreRejection';
+import { ignoreRejection } from '../../utils/promises';
 
 export function createDeviceWakeLock(generateId: () => string): WakeLockService {
     return {

@@ -4,6 +4,9 @@ const STAGING_DIRECTORY_NAME = 'staging';
 // The Expo modules write their results to these cache directories and never remove them.
 const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 
+// The app that receives a shared file may read it after this process has ended.
+const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1_000;
+
 /** plugins/withAndroidBackupRules.js excludes this directory from cloud backup by name. */
 export function getPhotoDirectory(): Directory {
     return new Directory(Paths.document, 'photos');
@@ -37,5 +40,20 @@ export function deleteTemporaryFiles(): void {
         } catch {
             // A cache file must not prevent a launch. The next launch retries the deletion.
         }
+    }
+}
+
+export function deleteExpiredExports(): void {
+    try {
+        for (const entry of getExportDirectory().list()) {
+            if (
+                entry instanceof File &&
+                Date.now() - (entry.lastModified ?? 0) > EXPORT_RETENTION_MS
+            ) {
+                entry.delete();
+            }
+        }
+    } catch {
+        // list() throws until the first export has created the directory.
     }
 }
