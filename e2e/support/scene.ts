@@ -13,12 +13,12 @@ export interface Scene {
     navigate?: (page: Page) => Promise<void>;
 }
 
-export interface SceneOptions {
+interface SceneOptions {
     theme: 'dark' | 'light';
     fontScale?: number;
 }
 
-const ANIMATION_TIMEOUT_MS = 600;
+const ANIMATION_DELAY_MS = 600;
 
 export async function openScene(page: Page, scene: Scene, { theme, fontScale = 1 }: SceneOptions) {
     const collections = (scene.createCollections ?? createSampleCollections)(new Date());
@@ -27,5 +27,5 @@ export async function openScene(page: Page, scene: Scene, { theme, fontScale = 1
     await page.goto(`/?fontScale=${fontScale}`);
     await page.getByRole('heading').first().waitFor();
     await scene.navigate?.(page);
-    await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
 }

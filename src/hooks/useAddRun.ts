@@ -15,7 +15,7 @@ export function useAddRun(): (sessionId: string) => void {
     );
 
     const openEditor = (sessionId: string): void => navigation.navigate('RunEditor', { sessionId });
-    const { submit: replaceDraft } = useSubmit(
+    const { submitTask: replaceDraft } = useSubmit(
         async (discardedSessionId: string, sessionId: string) => {
             await discardRunDraft(discardedSessionId);
             openEditor(sessionId);
@@ -29,7 +29,7 @@ export function useAddRun(): (sessionId: string) => void {
         }
         showDialog({
             title: 'You have an unsaved run',
-            message: 'It belongs to another session. Save or discard it before you add a new one.',
+            message: 'It belongs to another session. Save or delete it before you add a new one.',
             actions: [
                 {
                     label: 'Open unsaved run',
@@ -37,7 +37,7 @@ export function useAddRun(): (sessionId: string) => void {
                     onPress: () => openEditor(draftSessionId),
                 },
                 {
-                    label: 'Discard it',
+                    label: 'Delete unsaved run',
                     variant: 'danger',
                     onPress: () => replaceDraft(draftSessionId, sessionId),
                 },

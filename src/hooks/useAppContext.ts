@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import type { AppServices } from '../services/types';
 import type { NotebookActions, NotebookStore } from '../stores/notebookStore';
 
-export interface AppContextValue {
+interface AppContextValue {
     services: AppServices;
     store: NotebookStore;
 }

@@ -16,7 +16,7 @@ export function useBackupExport(): () => void {
     const { services, store } = useAppContext();
     const showDialog = useDialog();
     const runWithProgress = useProgress();
-    const { submit } = useSubmit(exportBackup, {
+    const { submitTask } = useSubmit(exportBackup, {
         failureMessage: 'The backup could not be exported.',
     });
 
@@ -61,11 +61,11 @@ export function useBackupExport(): () => void {
                 {
                     label: 'Export without photos',
                     variant: 'secondary',
-                    onPress: () => submit({ shouldIncludePhotos: false }),
+                    onPress: () => submitTask({ shouldIncludePhotos: false }),
                 },
             ],
         });
     }
 
-    return () => submit({ shouldIncludePhotos: true });
+    return () => submitTask({ shouldIncludePhotos: true });
 }

@@ -16,7 +16,7 @@ export function useBackupImport(): () => void {
     const showDialog = useDialog();
     const runWithProgress = useProgress();
 
-    const { submit: restoreBackup } = useSubmit(
+    const { submitTask: restoreBackup } = useSubmit(
         async (backup: Backup) => {
             await runWithProgress('Restoring backup', (onProgress) =>
                 store.actions.restoreBackup(backup, onProgress),
@@ -26,7 +26,7 @@ export function useBackupImport(): () => void {
         { failureMessage: 'Could not restore. Nothing was changed.' },
     );
 
-    const { submit: pickBackup } = useSubmit(
+    const { submitTask: pickBackup } = useSubmit(
         async () => {
             const document = await services.documentPicker.pickDocument();
             if (!document) {

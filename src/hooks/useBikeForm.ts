@@ -67,7 +67,7 @@ export function useBikeForm(editedBikeId?: string): BikeForm {
         return subscribe({ formState: { values: true }, callback: revalidateAdjusters });
     }, [getFieldState, subscribe, trigger]);
 
-    const { submit: saveBike } = useSubmit<[]>(
+    const { submitTask: saveBike } = useSubmit<[]>(
         handleSubmit(async (spec) => {
             await actions.saveBike({ ...spec, bikeId, shouldAddToTimeline });
             allowExit();

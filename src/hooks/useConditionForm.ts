@@ -3,12 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { conditionSchema, type Condition } from '../models/condition';
-import { countRuns } from '../models/queries/sessionQueries';
+import { describeSessionRecords, getConditionSessions } from '../models/queries/sessionQueries';
 import { findRecord } from '../models/records';
 import { EMPTY_SETUP_VALUES, type Setup } from '../models/setup';
 import { areSetupsEqual } from '../models/setupChanges';
 import type { GarageNavigation, GarageRoutes } from '../navigation/types';
-import { formatCount } from '../utils/text';
 import { useActions, useServices } from './useAppContext';
 import { useBike } from './useBike';
 import { useConfirmedDelete } from './useConfirmedDelete';
@@ -49,7 +48,7 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
         fields,
         initialValues,
         referenceSetups: [],
-        canClearCounts: true,
+        canClearField: () => true,
     });
     const { control, formState, handleSubmit } = useForm({
         mode: 'onChange',
@@ -57,11 +56,14 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
         defaultValues: { name: condition?.name ?? '', notes: condition?.notes ?? '' },
     });
 
-    // Saved setups can replace or clear the baseline while this form is underneath it.
+    // Saved setups can replace or clear the baseline while this form is underneath it. The editor
+    // follows unless it has edits.
     const [loadedValues, setLoadedValues] = useState(initialValues);
     if (loadedValues !== initialValues) {
         setLoadedValues(initialValues);
-        editor.loadValues(initialValues);
+        if (areSetupsEqual(fields, loadedValues, editor.values)) {
+            editor.loadValues(initialValues);
+        }
     }
 
     const { values } = editor;
@@ -76,7 +78,7 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
     const canSave =
         Object.keys(formState.errors).length === 0 && !hasInvalidValue && !isBaselineMissing;
 
-    const { submit: saveCondition } = useSubmit<[]>(
+    const { submitTask: saveCondition } = useSubmit<[]>(
         handleSubmit(async (formValues) => {
             if (!canSave) {
                 return;
@@ -100,13 +102,13 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
     );
 
     function requestDelete(): void {
-        const sessions = collections.sessions.filter(
-            (session) => session.conditionId === conditionId,
-        );
-        const runCount = countRuns(collections, sessions);
         confirmDelete({
             title: 'Delete this condition?',
-            message: `Its baselines, ${formatCount(sessions.length, 'session')} and ${formatCount(runCount, 'run')} go with it. Sag readings stay.`,
+            message: 'Its baselines and sessions go with it. Sag readings stay.',
+            details: describeSessionRecords(
+                collections,
+                getConditionSessions(collections, conditionId),
+            ),
             onDelete: async () => {
                 await actions.deleteCondition(conditionId);
                 allowExit();

@@ -8,12 +8,12 @@ interface DeleteRequest extends Pick<DialogOptions, 'title' | 'message' | 'detai
 /** Returns a function that asks the rider, then runs `onDelete`. */
 export function useConfirmedDelete(): (request: DeleteRequest) => void {
     const showDialog = useDialog();
-    const { submit } = useSubmit((onDelete: () => Promise<void>) => onDelete(), {
+    const { submitTask } = useSubmit((onDelete: () => Promise<void>) => onDelete(), {
         failureMessage: 'Could not delete. Nothing was removed.',
     });
     return ({ onDelete, ...content }) =>
         showDialog({
             ...content,
-            actions: [{ label: 'Delete', variant: 'danger', onPress: () => submit(onDelete) }],
+            actions: [{ label: 'Delete', variant: 'danger', onPress: () => submitTask(onDelete) }],
         });
 }

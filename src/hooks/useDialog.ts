@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-export interface DialogAction {
+interface DialogAction {
     label: string;
     variant: 'primary' | 'secondary' | 'danger';
     onPress: () => void;
@@ -15,7 +15,7 @@ export interface DialogOptions {
     dismissLabel?: string;
 }
 
-export type ShowDialog = (options: DialogOptions) => void;
+type ShowDialog = (options: DialogOptions) => void;
 
 export const DialogContext = createContext<ShowDialog | null>(null);
 

@@ -53,7 +53,7 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
 
     const pickPhoto = usePhotoPicker({ saveEdits: autosaveEdits, onPick: setPickedUri });
     const isAutosaved = storedEvent !== initialEvent;
-    const { submit: revertAutosave } = useSubmit(() =>
+    const { submitTask: revertAutosave } = useSubmit(() =>
         initialEvent ? commitEvent(initialEvent) : actions.deleteEvent(eventId),
     );
     const { allowExit } = useDiscardGuard(
@@ -69,7 +69,7 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
         });
     }
 
-    const { submit: saveEvent, isSubmitting } = useSubmit<[]>(
+    const { submitTask: saveEvent, isSubmitting } = useSubmit<[]>(
         handleSubmit(async (spec) => {
             await commitEvent(spec);
             allowExit();

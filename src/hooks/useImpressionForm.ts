@@ -31,7 +31,7 @@ export function useImpressionForm(run: Run): ImpressionForm {
         return !error;
     }
 
-    const { submit: saveImpression } = useSubmit(async () => {
+    const { submitTask: saveImpression } = useSubmit(async () => {
         if (await saveEdits()) {
             Keyboard.dismiss();
         }

@@ -57,8 +57,8 @@ export function usePdfExport(onShared?: () => void): PdfExport {
         }
     }
 
-    const { submit, isSubmitting } = useSubmit(sharePdf, {
+    const { submitTask, isSubmitting } = useSubmit(sharePdf, {
         failureMessage: 'Could not export the PDF.',
     });
-    return { exportPdf: submit, isExporting: isSubmitting };
+    return { exportPdf: submitTask, isExporting: isSubmitting };
 }

@@ -21,7 +21,7 @@ interface PhotoPickerOptions {
 export function usePhotoPicker({ saveEdits, onPick }: PhotoPickerOptions): () => void {
     const { photoPicker } = useServices();
 
-    const { submit: openPicker } = useSubmit(
+    const { submitTask: openPicker } = useSubmit(
         async () => {
             const sourceUri = await photoPicker.pickPhoto();
             if (sourceUri !== null) {
@@ -31,7 +31,7 @@ export function usePhotoPicker({ saveEdits, onPick }: PhotoPickerOptions): () =>
         { failureMessage: 'Photo could not be opened' },
     );
 
-    const { submit: pickPhoto } = useSubmit(async () => {
+    const { submitTask: pickPhoto } = useSubmit(async () => {
         if (await saveEdits()) {
             openPicker();
         }

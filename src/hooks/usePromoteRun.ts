@@ -2,8 +2,12 @@ import type { Collections } from '../models/collections';
 import { getSetupFields } from '../models/queries/bikeQueries';
 import type { RunDetails } from '../models/queries/runQueries';
 import { findBaseline } from '../models/queries/setupQueries';
-import { EMPTY_SETUP_VALUES } from '../models/setup';
-import { formatChangeLabel, getSetupDifferences, isChangeFlagged } from '../models/setupChanges';
+import { EMPTY_SETUP_VALUES, haveSameParts } from '../models/setup';
+import {
+    formatChangeLabel,
+    getEffectiveDifferences,
+    isChangeFlagged,
+} from '../models/setupChanges';
 import { joinParts } from '../utils/text';
 import { showSuccessToast } from './toasts';
 import { useActions } from './useAppContext';
@@ -23,13 +27,13 @@ export function usePromoteRun(
     const showDialog = useDialog();
     const { promoteRun } = useActions();
     const baseline = findBaseline(collections, condition);
-    const differences = getSetupDifferences(
+    const differences = getEffectiveDifferences(
         getSetupFields(collections, setup.bikeId),
         baseline ?? EMPTY_SETUP_VALUES,
         setup,
     );
 
-    const { submit } = useSubmit(async () => {
+    const { submitTask } = useSubmit(async () => {
         await promoteRun(run.id);
         showSuccessToast('Baseline updated');
     });
@@ -50,9 +54,13 @@ export function usePromoteRun(
                     isChangeFlagged(change) && `max is now ${change.field.maxValue}`,
                 ]),
             ),
-            actions: [{ label: 'Promote', variant: 'primary', onPress: submit }],
+            actions: [{ label: 'Promote', variant: 'primary', onPress: submitTask }],
         });
     }
 
-    return { matchesBaseline: baseline !== null && differences.length === 0, requestPromotion };
+    return {
+        matchesBaseline:
+            baseline !== null && differences.length === 0 && haveSameParts(baseline, setup),
+        requestPromotion,
+    };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { RunDraft } from '../models/runDraft';
+import { ignoreRejection } from '../utils/promises';
 import { useActions } from './useAppContext';
 import { useAppStateChange } from './useAppStateChange';
 
@@ -16,10 +17,10 @@ interface RunDraftControls {
     suspendWrites: (commit: Promise<void>) => Promise<void>;
 }
 
-// The editor still holds the values, and Save reports a storage failure.
-const ignoreError = (): void => undefined;
-
-/** Keeps the stored draft equal to the editor's unsaved values. */
+/**
+ * Keeps the stored draft equal to the editor's unsaved values. A failed write is not reported,
+ * because the editor still holds the values and Save reports a storage failure.
+ */
 export function useRunDraft({
     sessionId,
     values,
@@ -31,13 +32,13 @@ export function useRunDraft({
 
     function writeDraft(): void {
         if (isEnabled && hasEdits && !isSuspendedRef.current) {
-            saveRunDraft({ sessionId, values }).catch(ignoreError);
+            ignoreRejection(saveRunDraft({ sessionId, values }));
         }
     }
 
     function discardDraft(): void {
         if (isEnabled) {
-            discardRunDraft(sessionId).catch(ignoreError);
+            ignoreRejection(discardRunDraft(sessionId));
         }
     }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getRunEditorSource, type RunEditorSource } from '../models/queries/runEditorQueries';
 import { findOpenSession } from '../models/queries/sessionQueries';
 import { getRecord } from '../models/records';
+import { getFieldValue } from '../models/setup';
 import { areSetupsEqual, getSetupDifferences } from '../models/setupChanges';
 import type { GarageNavigation } from '../navigation/types';
 import { useActions, useServices } from './useAppContext';
@@ -46,6 +47,8 @@ export function useRunEditor(
             position.sessionInitialSetup,
             ...runs.map(({ setupId }) => getRecord(setups, setupId)),
         ],
+        // Only a count that this run sets for the first time, so that a long press loses no value.
+        canClearField: (fieldKey) => getFieldValue(position.previousSetup, fieldKey) === null,
     });
     const { values, invalidFields } = editor;
     const hasEdits = !areSetupsEqual(fields, prefilledSetup, values);
@@ -60,7 +63,7 @@ export function useRunEditor(
         return runId ? actions.editRun({ runId, values }) : actions.addRun({ sessionId, values });
     }
 
-    const { submit: submitRun } = useSubmit(async () => {
+    const { submitTask: submitRun } = useSubmit(async () => {
         if (invalidFields.length > 0) {
             return;
         }

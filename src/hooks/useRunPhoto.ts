@@ -10,7 +10,7 @@ export function useRunPhoto(run: Run, { saveEdits }: ImpressionForm): PhotoEdito
     const { attachRunPhoto, removeRunPhoto } = useActions();
     const confirmDelete = useConfirmedDelete();
     const source = usePhotoSource(run.photoUri);
-    const { submit: attachPhoto, isSubmitting: isSaving } = useSubmit(
+    const { submitTask: attachPhoto, isSubmitting: isSaving } = useSubmit(
         (sourceUri: string) => attachRunPhoto({ runId: run.id, sourceUri }),
         { failureMessage: PHOTO_FAILURE_MESSAGE },
     );

@@ -38,7 +38,7 @@ export function useSagForm(bikeId: string, suspension: Suspension): SagForm {
     const result = evaluateSagForm(texts, { suspension, lengthUnit, isEyeToEye });
     const { allowExit } = useDiscardGuard(!shallow(texts, initialTexts));
 
-    const { submit: saveReading } = useSubmit(async () => {
+    const { submitTask: saveReading } = useSubmit(async () => {
         if (!result.measurements) {
             return;
         }

@@ -23,11 +23,11 @@ export function useSavedSetupCommands(
     const showDialog = useDialog();
     const confirmDelete = useConfirmedDelete();
 
-    const { submit: setBaseline } = useSubmit(async (input: BaselineInput) => {
+    const { submitTask: setBaseline } = useSubmit(async (input: BaselineInput) => {
         await actions.setBaseline(input);
         showSuccessToast('Baseline updated');
     });
-    const { submit: clearBaseline } = useSubmit(async (conditionId: string) => {
+    const { submitTask: clearBaseline } = useSubmit(async (conditionId: string) => {
         await actions.clearBaseline(conditionId);
         showSuccessToast('Baseline cleared. The setup is still saved.');
     });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { describeSessionRecords } from '../models/queries/sessionQueries';
 import type { GarageNavigation } from '../navigation/types';
-import { formatCount } from '../utils/text';
 import { useActions } from './useAppContext';
 import { useConfirmedDelete } from './useConfirmedDelete';
 import { useDialog } from './useDialog';
@@ -12,13 +12,13 @@ interface SessionCommands {
     requestDelete: () => void;
 }
 
-export function useSessionCommands({ session, runs }: SessionView): SessionCommands {
+export function useSessionCommands({ collections, session }: SessionView): SessionCommands {
     const navigation = useNavigation<GarageNavigation>();
     const actions = useActions();
     const showDialog = useDialog();
     const confirmDelete = useConfirmedDelete();
 
-    const { submit: endSession } = useSubmit(async () => {
+    const { submitTask: endSession } = useSubmit(async () => {
         await actions.endSession(session.id);
         navigation.navigate('SessionSummary', { sessionId: session.id });
     });
@@ -34,7 +34,8 @@ export function useSessionCommands({ session, runs }: SessionView): SessionComma
         requestDelete: () =>
             confirmDelete({
                 title: 'Delete this session?',
-                message: `The session and its ${formatCount(runs.length, 'run')} will be removed. Baselines and sag readings stay.`,
+                message: 'Its runs go with it. Baselines and sag readings stay.',
+                details: describeSessionRecords(collections, [session]),
                 onDelete: async () => {
                     await actions.deleteSession(session.id);
                     navigation.goBack();

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { getFieldValue, setFieldValue, type SetupValues } from '../models/setup';
-import { pickFieldValues, type SetupField } from '../models/setupFields';
-import { parseFieldInput, stepFieldValue, type StepDirection } from '../models/setupInput';
+import type { SetupField } from '../models/setupFields';
+import {
+    parseFieldInput,
+    resolveLoadedValues,
+    stepFieldValue,
+    type StepDirection,
+} from '../models/setupInput';
 import { formatInputText } from '../utils/quantity';
 
 interface TypedInput {
@@ -38,17 +43,19 @@ interface SetupEditorOptions {
     initialValues: SetupValues;
     /** After `initialValues`, the setups whose values an equal displayed number resolves to. */
     referenceSetups: (SetupValues | null)[];
-    canClearCounts?: boolean;
+    canClearField: (fieldKey: string) => boolean;
 }
 
 export function useSetupEditor({
     fields,
     initialValues,
     referenceSetups,
-    canClearCounts = false,
+    canClearField,
 }: SetupEditorOptions): SetupEditor {
+    const getReferences = (key: string): (number | null)[] =>
+        [initialValues, ...referenceSetups].map((setup) => setup && getFieldValue(setup, key));
     const createState = (values: SetupValues): EditorState => ({
-        values: pickFieldValues(values, fields),
+        values: resolveLoadedValues(fields, values, getReferences),
         typedInputs: {},
     });
     const [state, setState] = useState(() => createState(initialValues));
@@ -67,9 +74,7 @@ export function useSetupEditor({
     function getFieldControl(field: SetupField): FieldControl {
         const { key, unit } = field;
         const value = getFieldValue(state.values, key);
-        const references = [initialValues, ...referenceSetups].map(
-            (setup) => setup && getFieldValue(setup, key),
-        );
+        const references = getReferences(key);
         return {
             ...(state.typedInputs[key] ?? { text: formatInputText(value, unit), error: null }),
             value,
@@ -78,7 +83,7 @@ export function useSetupEditor({
                 updateField(key, (current) =>
                     stepFieldValue(field, current, direction, references),
                 ),
-            clearValue: canClearCounts ? () => updateField(key, () => null) : undefined,
+            clearValue: canClearField(key) ? () => updateField(key, () => null) : undefined,
             setText: (text) => {
                 const { value: parsedValue, error } = parseFieldInput(field, text, references);
                 updateField(key, () => (error ? getFieldValue(initialValues, key) : parsedValue), {

@@ -9,8 +9,8 @@ interface SubmitOptions {
     isIdempotent?: boolean;
 }
 
-export interface Submission<Args extends unknown[] = []> {
-    submit: (...args: Args) => void;
+interface Submission<Args extends unknown[] = []> {
+    submitTask: (...args: Args) => void;
     isSubmitting: boolean;
 }
 
@@ -67,12 +67,12 @@ export function useSubmit<Args extends unknown[] = []>(
         }
     }
 
-    function submit(...args: Args): void {
+    function submitTask(...args: Args): void {
         // The second tap of a double tap can arrive after the task, during the exit transition.
         if (navigation?.isFocused() ?? true) {
             void runTask(args);
         }
     }
 
-    return { submit, isSubmitting };
+    return { submitTask, isSubmitting };
 }

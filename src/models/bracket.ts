@@ -1,7 +1,7 @@
 import type { RunDetails } from './queries/runQueries';
 import type { Run } from './run';
-import { getFieldValue, type SetupValues } from './setup';
-import { areSetupsEqual } from './setupChanges';
+import { getFieldValue, haveSameParts, type SetupValues } from './setup';
+import { getEffectiveDifferences } from './setupChanges';
 import type { SetupField } from './setupFields';
 
 export interface BracketPoint {
@@ -43,8 +43,9 @@ export function getBracketPoints(
     const otherFields = fields.filter(({ key }) => key !== bracketedField.key);
     return sessionRuns.flatMap(({ run, setup }) => {
         const value = getFieldValue(setup, bracketedField.key);
-        return value !== null && areSetupsEqual(otherFields, reference.setup, setup)
-            ? { run, value }
-            : [];
+        const isComparable =
+            haveSameParts(reference.setup, setup) &&
+            getEffectiveDifferences(otherFields, reference.setup, setup).length === 0;
+        return value !== null && isComparable ? { run, value } : [];
     });
 }

@@ -58,6 +58,14 @@ export function parseComponentLength(
     });
 }
 
+/** A change of case, spacing or hyphens is a spelling correction, and an empty name is unknown. */
+export function isModelReplaced(previousModel: string, currentModel: string): boolean {
+    const [previousKey, currentKey] = [previousModel, currentModel].map((model) =>
+        model.toLowerCase().replace(/[\s-]/g, ''),
+    );
+    return previousKey !== '' && currentKey !== '' && previousKey !== currentKey;
+}
+
 /** Describes replaced values, one a line. Entering a value for the first time is not a swap. */
 export function describePartSwap(
     previous: ComponentSpec,
@@ -68,11 +76,10 @@ export function describePartSwap(
         fromMm !== null && toMm !== null && fromMm !== toMm
             ? `${label} ${formatLength(fromMm, lengthUnit)} → ${formatLength(toMm, lengthUnit)}`
             : '';
-    const isModelReplaced =
-        previous.model !== '' && current.model !== '' && previous.model !== current.model;
     return joinParts(
         [
-            isModelReplaced && `${previous.model} → ${current.model}`,
+            isModelReplaced(previous.model, current.model) &&
+                `${previous.model} → ${current.model}`,
             describeLength('Travel', previous.travelMm, current.travelMm),
             describeLength('Stroke', previous.strokeMm, current.strokeMm),
             previous.springType !== current.springType &&

@@ -23,7 +23,7 @@ export const ratingsSchema = z.partialRecord(
 
 export type Ratings = z.infer<typeof ratingsSchema>;
 
-export interface RatingAverage {
+interface RatingAverage {
     /** Rounded to one decimal; `null` if no run has the rating. */
     average: number | null;
     ratedCount: number;

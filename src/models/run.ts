@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatFullDate, formatTime } from '../utils/dates';
 import { idSchema, notesSchema, photoFileNameSchema, timestampSchema } from './fieldSchemas';
 import { ratingsSchema } from './ratings';
 
@@ -29,4 +30,12 @@ export function isMultiChange(run: Run): boolean {
 
 export function formatRunTitle(run: Run): string {
     return `Run ${run.index}`;
+}
+
+export function formatRunTime({ createdAt }: Run): string {
+    return `${formatFullDate(createdAt)}, ${formatTime(createdAt)}`;
+}
+
+export function countRatedRuns(runs: readonly Run[]): number {
+    return runs.filter(({ ratings }) => ratings !== null).length;
 }

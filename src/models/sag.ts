@@ -3,7 +3,7 @@ import { MINUS_SIGN } from '../utils/decimal';
 import { LENGTH_UNITS, type LengthUnit } from '../utils/length';
 import { formatNumber, formatQuantity } from '../utils/quantity';
 import { joinParts, UNSET_TEXT } from '../utils/text';
-import { componentLengthSchema, END_INITIALS, type BikeEnd } from './component';
+import { componentLengthSchema, END_INITIALS, END_POSITIONS, type BikeEnd } from './component';
 import { idSchema, timestampSchema } from './fieldSchemas';
 
 const UNITS_PER_MM = 10_000;
@@ -118,4 +118,18 @@ export function describeSagLengths(reading: SagReading, lengthUnit: LengthUnit):
         describeEnd('fork', reading.frontMeasuredMm, reading.frontTravelMm),
         describeEnd('shock', reading.rearMeasuredMm, reading.rearStrokeMm),
     ]);
+}
+
+interface SagStat {
+    label: string;
+    value: string;
+}
+
+export function listSagStats(percentages: SagPercentages, hasRear: boolean): SagStat[] {
+    const frontStat = { label: END_POSITIONS.fork, value: formatSagPct(percentages.frontPct) };
+    const rearStats = [
+        { label: END_POSITIONS.shock, value: formatSagPct(percentages.rearPct) },
+        { label: 'Difference', value: formatSagDifference(findSagDifference(percentages)) },
+    ];
+    return hasRear ? [frontStat, ...rearStats] : [frontStat];
 }

@@ -71,7 +71,7 @@ function validateMeasuredLength(measuredMm: number, limit: TravelLimit): ParsedI
     }
     if (limit.lengthMm !== null && measuredMm > limit.lengthMm) {
         const limitText = formatLength(limit.lengthMm, limit.lengthUnit);
-        return rejectInput(`Can't be more than the ${limitText} ${limit.name}`);
+        return rejectInput(`Can’t be more than the ${limitText} ${limit.name}`);
     }
     return { value: measuredMm, error: null };
 }
@@ -132,9 +132,9 @@ export function evaluateSagForm(texts: SagFormTexts, options: SagFormOptions): S
     return {
         inputs: {
             frontMeasured,
-            frontTravel: requireTravel(frontTravel, frontMeasured, "Enter the fork's travel"),
+            frontTravel: requireTravel(frontTravel, frontMeasured, 'Enter the fork’s travel'),
             rearMeasured,
-            rearStroke: requireTravel(rearStroke, rearMeasured, "Enter the shock's stroke"),
+            rearStroke: requireTravel(rearStroke, rearMeasured, 'Enter the shock’s stroke'),
             unloadedLength,
             loadedLength,
         },

@@ -1,5 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { isSameDay } from 'date-fns/isSameDay';
 import { z } from 'zod';
+import { formatFullDate, formatRelativeDate, formatTime } from '../utils/dates';
 import { idSchema, timestampSchema } from './fieldSchemas';
 import type { Run } from './run';
 
@@ -25,4 +27,11 @@ export function hasSessionTimedOut(
     return (
         differenceInHours(now, newestRun?.createdAt ?? session.startedAt) >= SESSION_TIMEOUT_HOURS
     );
+}
+
+export function describeSessionStart({ state, startedAt }: Session, now: Date): string {
+    if (state === 'closed') {
+        return formatFullDate(startedAt);
+    }
+    return `open since ${isSameDay(startedAt, now) ? formatTime(startedAt) : formatRelativeDate(startedAt, now)}`;
 }

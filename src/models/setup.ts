@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { MAX_CLICKS_LIMIT } from './adjuster';
-import { listComponents, type BikeEnd, type Suspension } from './component';
+import {
+    BIKE_ENDS,
+    isModelReplaced,
+    listComponents,
+    type BikeEnd,
+    type Suspension,
+} from './component';
 import { idSchema, optionalNameSchema, timestampSchema } from './fieldSchemas';
 
 export const PRESSURE_RANGE_PSI = { minValue: 0, maxValue: 400 };
@@ -83,11 +89,17 @@ export function getRecordedModel(setup: Setup, end: BikeEnd): string {
     return end === 'fork' ? setup.forkModel : setup.shockModel;
 }
 
+export function haveSameParts(left: Setup, right: Setup): boolean {
+    return !BIKE_ENDS.some((end) =>
+        isModelReplaced(getRecordedModel(left, end), getRecordedModel(right, end)),
+    );
+}
+
 /** Names the parts that `setup` was recorded on and that have since been swapped. */
 export function describeFormerParts(setup: Setup, suspension: Suspension): string | null {
     const formerModels = listComponents(suspension).flatMap(({ end, model }) => {
         const recordedModel = getRecordedModel(setup, end);
-        return recordedModel !== '' && recordedModel !== model ? [recordedModel] : [];
+        return isModelReplaced(recordedModel, model) ? [recordedModel] : [];
     });
     return formerModels.length > 0 ? `Recorded on ${formerModels.join(' and ')}` : null;
 }

@@ -25,6 +25,17 @@ export function getSetupDifferences(
         .filter(({ from, to }) => from !== to);
 }
 
+/** Omits an inactive field that only one setup has: disabling an adjuster does not turn it. */
+export function getEffectiveDifferences(
+    fields: readonly SetupField[],
+    previous: SetupValues,
+    current: SetupValues,
+): FieldChange[] {
+    return getSetupDifferences(fields, previous, current).filter(
+        ({ field, from, to }) => field.isActive || (from !== null && to !== null),
+    );
+}
+
 /** Lists the differences that count as a run's changes: those where `current` has a value. */
 export function getSetupChanges(
     fields: readonly SetupField[],
@@ -40,6 +51,14 @@ export function getChangedFields(
     current: SetupValues,
 ): string[] {
     return getSetupChanges(fields, previous, current).map(({ field }) => field.key);
+}
+
+export function hasSingleChange(
+    fields: readonly SetupField[],
+    previous: SetupValues,
+    current: SetupValues,
+): boolean {
+    return getSetupChanges(fields, previous, current).length === 1;
 }
 
 export function areSetupsEqual(

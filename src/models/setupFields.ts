@@ -46,7 +46,7 @@ export const COUNT_UNIT: Unit = {
     suffixPattern: /clicks?$/i,
 };
 
-const SPRING_RATE_UNIT: Unit = {
+export const SPRING_RATE_UNIT: Unit = {
     symbol: 'lb/in',
     name: 'lb/in',
     scale: 1,
@@ -156,7 +156,7 @@ export function pickFieldValues(values: SetupValues, fields: readonly SetupField
     );
 }
 
-export const FLAGGED_VALUE_NOTE = "Above the adjuster's current max clicks";
+export const FLAGGED_VALUE_NOTE = 'Above the adjuster’s current max clicks';
 
 /** True for a stored value above a `maxClicks` that was lowered afterwards. */
 export function isValueFlagged(field: SetupField, value: number | null): boolean {

@@ -8,7 +8,8 @@ import {
     type ParsedInput,
 } from '../utils/quantity';
 import { formatCount } from '../utils/text';
-import type { SetupField } from './setupFields';
+import { getFieldValue, setFieldValue, type SetupValues } from './setup';
+import { pickFieldValues, type SetupField } from './setupFields';
 
 export type StepDirection = 1 | -1;
 
@@ -58,4 +59,22 @@ export function stepFieldValue(
         return value;
     }
     return clampNumber(steppedValue, minValue, maxValue);
+}
+
+/** Picks the values of `fields`, each resolved as if its displayed form had been typed. */
+export function resolveLoadedValues(
+    fields: readonly SetupField[],
+    values: SetupValues,
+    getReferences: (fieldKey: string) => References,
+): SetupValues {
+    let resolvedValues = pickFieldValues(values, fields);
+    for (const { key, unit } of fields) {
+        const value = getFieldValue(values, key);
+        if (value !== null) {
+            const format = { unit, references: [...getReferences(key), value] };
+            const storedValue = convertToStoredValue(convertToDisplayValue(value, unit), format);
+            resolvedValues = setFieldValue(resolvedValues, key, storedValue);
+        }
+    }
+    return resolvedValues;
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -13,6 +13,9 @@ const TABS: { name: keyof TabRoutes; label: string; icon: IconName }[] = [
     { name: 'ReferenceTab', label: 'Reference', icon: 'menu-book' },
     { name: 'SettingsTab', label: 'Settings', icon: 'settings' },
 ];
+
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Renders nothing on the inner screens of a tab. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
@@ -37,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                     return (
                         <Touchable
                             key={name}
-                            role="tab"
+                            role={TAB_ROLE}
                             aria-label={label}
                             aria-selected={isSelected}
                             onPress={() => navigation.navigate(name)}

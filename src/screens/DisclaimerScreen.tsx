@@ -11,7 +11,7 @@ import { DISCLAIMER } from '../models/disclaimer';
 
 export function DisclaimerScreen(): ReactElement {
     const { updatePrefs } = useActions();
-    const { submit: acceptDisclaimer } = useSubmit(() =>
+    const { submitTask: acceptDisclaimer } = useSubmit(() =>
         updatePrefs({ isDisclaimerAccepted: true }),
     );
     return (

@@ -13,7 +13,7 @@ import { StorageLoadError } from '../services/storage/storageLoadError';
 
 export function LoadErrorScreen(): ReactElement {
     const loadError = useNotebookSelector((state) => state.loadError);
-    const { submit: reload, isSubmitting } = useSubmit(useActions().loadNotebook);
+    const { submitTask: reload, isSubmitting } = useSubmit(useActions().loadNotebook);
     const importBackup = useBackupImport();
     const requestDeleteAll = useDeleteAllData();
     const isNewerFormat =

@@ -59,7 +59,6 @@ export function ReferenceScreen({ navigation }: ReferenceScreenProps): ReactElem
                     options={CATEGORY_OPTIONS}
                     value={category}
                     onChange={setCategory}
-                    isScrollable
                 />
             </PinnedContent>
             <PlateList

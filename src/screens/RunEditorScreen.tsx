@@ -60,12 +60,10 @@ export function RunEditorScreen({ route }: GarageScreenProps<'RunEditor'>): Reac
             footer={
                 <>
                     <ChangeSummary
+                        editor={editor}
+                        position={position}
+                        baseline={view.baseline}
                         changes={changes}
-                        previousRun={position.previousRun}
-                        isOneChangeFromBaseline={
-                            getSetupChanges(fields, position.sessionInitialSetup, values).length ===
-                            1
-                        }
                     />
                     <Button
                         label={isClosed ? 'Save in a new session' : 'Save'}

@@ -24,9 +24,8 @@ import { useRunPhoto } from '../hooks/useRunPhoto';
 import { getSetupFields } from '../models/queries/bikeQueries';
 import { getRunDetails } from '../models/queries/runQueries';
 import { getRecord } from '../models/records';
-import { formatRunTitle } from '../models/run';
+import { formatRunTime, formatRunTitle } from '../models/run';
 import type { GarageScreenProps } from '../navigation/types';
-import { formatFullDate, formatTime } from '../utils/dates';
 
 export function RunScreen({ navigation, route }: GarageScreenProps<'Run'>): ReactElement {
     const { runId } = route.params;
@@ -58,9 +57,9 @@ export function RunScreen({ navigation, route }: GarageScreenProps<'Run'>): Reac
             header={
                 <ScreenHeader
                     title={formatRunTitle(run)}
-                    subtitle={`${condition.name} · ${formatFullDate(run.createdAt)}, ${formatTime(run.createdAt)}`}
+                    subtitle={`${condition.name} · ${formatRunTime(run)}`}
                 >
-                    <ExportSetupButton setupId={setup.id} />
+                    {!impressionForm.hasEdits && <ExportSetupButton setupId={setup.id} />}
                     {isOpen && (
                         <IconButton
                             icon="edit"

@@ -14,23 +14,22 @@ import { BracketCard } from '../components/session/BracketCard';
 import { ClosedSessionBanner } from '../components/session/ClosedSessionBanner';
 import { SessionFooter } from '../components/session/SessionFooter';
 import { SetupGrid } from '../components/setup/SetupGrid';
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useSession } from '../hooks/useSession';
 import { useSessionCommands } from '../hooks/useSessionCommands';
 import { BRACKETING_INTRODUCTION_PLATE_ID } from '../models/plate';
 import { getRunDetails, getSessionRunDetails } from '../models/queries/runQueries';
 import { getRecord } from '../models/records';
 import type { Run } from '../models/run';
+import { describeSessionStart } from '../models/session';
 import type { GarageScreenProps } from '../navigation/types';
-import { formatFullDate, formatTime } from '../utils/dates';
 
 export function SessionScreen({ navigation, route }: GarageScreenProps<'Session'>): ReactElement {
     const view = useSession(route.params.sessionId);
     const { collections, session, bike, condition, fields, runs } = view;
     const { requestEnd, requestDelete } = useSessionCommands(view);
     const isOpen = session.state === 'open';
-    const status = isOpen
-        ? `open since ${formatTime(session.startedAt)}`
-        : formatFullDate(session.startedAt);
+    const status = describeSessionStart(session, useCurrentTime());
 
     function renderRun(run: Run, rowIndex: number): ReactElement {
         const details = getRunDetails(collections, run);

@@ -12,6 +12,7 @@ import { FieldsTriedCard } from '../components/session/FieldsTriedCard';
 import { useSession } from '../hooks/useSession';
 import { getBracketedFields } from '../models/bracket';
 import { getRecord } from '../models/records';
+import { countRatedRuns } from '../models/run';
 import type { GarageScreenProps } from '../navigation/types';
 import { formatFullDate } from '../utils/dates';
 
@@ -24,7 +25,7 @@ export function SessionSummaryScreen({
     const triedFields = getBracketedFields(fields, runs).reverse();
     const stats = [
         { label: 'Runs', value: String(runs.length) },
-        { label: 'Rated', value: String(runs.filter(({ ratings }) => ratings !== null).length) },
+        { label: 'Rated', value: String(countRatedRuns(runs)) },
         { label: 'Settings tried', value: String(triedFields.length) },
     ];
     return (

@@ -46,7 +46,6 @@ export function TimelineScreen({ navigation, route }: GarageScreenProps<'Timelin
                         options={options}
                         value={filter}
                         onChange={setSelectedFilter}
-                        isScrollable
                     />
                 </PinnedContent>
             )}
@@ -72,7 +71,7 @@ export function TimelineScreen({ navigation, route }: GarageScreenProps<'Timelin
                     ) : (
                         <EmptyState
                             icon="filter-list"
-                            title={`No ${filter} events`}
+                            title="No matching events"
                             message="Nothing on this bike’s timeline matches the filter."
                         >
                             <TextButton

@@ -19,7 +19,7 @@ export interface PdfService {
 
 export type ExportMimeType = 'application/pdf' | 'application/json';
 
-export interface TextFileWriter {
+interface TextFileWriter {
     uri: string;
     appendText: (text: string) => Promise<void>;
 }

@@ -3,12 +3,12 @@ import type { Operation } from '../models/operations/operation';
 import { closeTimedOutSessions } from '../models/operations/sessionOperations';
 import { hasDroppedPhoto } from '../models/queries/photoQueries';
 import type { DataServices } from '../services/types';
+import { createTaskQueue, type EnqueueTask } from '../utils/promises';
 import type { NotebookStateApi } from './notebookState';
 import { deleteUnreferencedPhotos, ignorePhotoCleanupError } from './photoCleanup';
 
 export interface TransactionQueue {
-    /** Runs `task` after every earlier task has settled. */
-    enqueueTask: <Result>(task: () => Promise<Result>) => Promise<Result>;
+    enqueueTask: EnqueueTask;
     /** Closes timed-out sessions, then commits `operation`. Call it from an enqueued task only. */
     applyOperation: <Input>(operation: Operation<Input>, input: Input) => Promise<void>;
     /** Call it from an enqueued task only. */
@@ -20,14 +20,7 @@ export function createTransactionQueue(
     state: NotebookStateApi,
 ): TransactionQueue {
     const { repository, photoStorage, clock, generateId } = services;
-    let lastTask: Promise<unknown> = Promise.resolve();
-
-    function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-        const result = lastTask.then(task);
-        // The caller receives the rejection through `result`; the next task must still run.
-        lastTask = result.catch(() => undefined);
-        return result;
-    }
+    const enqueueTask = createTaskQueue();
 
     async function commitChanges(changes: CollectionChanges): Promise<void> {
         if (Object.keys(changes).length === 0) {

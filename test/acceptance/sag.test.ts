@@ -16,7 +16,7 @@ describe('sag validation', () => {
     it('shows an error and disables Save when the measurement exceeds the travel', async () => {
         await openSag();
         await fillFields({ 'Front measured': '160', 'Rear measured': '18' });
-        expect(screen.getByText("Can't be more than the 150 mm travel")).toBeOnTheScreen();
+        expect(screen.getByText('Can’t be more than the 150 mm travel')).toBeOnTheScreen();
         expect(getButton('Save')).toBeDisabled();
     });
 });

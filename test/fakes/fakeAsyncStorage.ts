@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../src/services/storage/keyValueStorage
 
 const ANDROID_CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
 
-export interface WriteFault {
+interface WriteFault {
     /** Zero-based index of the failing write, counted from the injection. Each key is one write. */
     writeIndex: number;
     /** Whether every later write fails too, as after a process kill or on a full disk. */
@@ -11,7 +11,7 @@ export interface WriteFault {
     keepsRejectedValues: boolean;
 }
 
-export interface FakeAsyncStorage extends KeyValueStorage {
+interface FakeAsyncStorage extends KeyValueStorage {
     injectFault: (fault: WriteFault) => void;
     clearFault: () => void;
     getWriteCount: () => number;

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import type { Clock } from '../../src/services/types';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
     setCurrentTime: (time: Date) => void;
     advanceHours: (hourCount: number) => void;
 }

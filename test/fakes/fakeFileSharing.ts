@@ -1,6 +1,6 @@
 import type { ExportMimeType, FileSharingService } from '../../src/services/types';
 
-export interface FakeFileSharing extends FileSharingService {
+interface FakeFileSharing extends FileSharingService {
     textByUri: Map<string, string>;
     sharedFiles: { uri: string; mimeType: ExportMimeType }[];
     shouldFailWrites: boolean;

@@ -1,6 +1,6 @@
 import type { HapticsService } from '../../src/services/types';
 
-export interface FakeHaptics extends HapticsService {
+interface FakeHaptics extends HapticsService {
     tickCount: number;
     successCount: number;
 }

@@ -2,7 +2,7 @@ import type { PaperSize, PdfService } from '../../src/services/types';
 
 export const FAKE_PDF_URI = 'file:///exports/document.pdf';
 
-export interface FakePdfService extends PdfService {
+interface FakePdfService extends PdfService {
     createdPdfs: { html: string; fileName: string }[];
     paperSize: PaperSize;
     shouldFail: boolean;

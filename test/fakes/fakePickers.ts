@@ -4,13 +4,13 @@ import type {
     PickedDocument,
 } from '../../src/services/types';
 
-export interface FakeDocumentPicker extends DocumentPickerService {
+interface FakeDocumentPicker extends DocumentPickerService {
     /** `null` simulates cancellation. */
     nextDocument: PickedDocument | null;
     shouldFail: boolean;
 }
 
-export interface FakePhotoPicker extends PhotoPickerService {
+interface FakePhotoPicker extends PhotoPickerService {
     /** `null` simulates cancellation. */
     nextPhotoUri: string | null;
     shouldFail: boolean;

@@ -1,6 +1,6 @@
 import type { WakeLockService } from '../../src/services/types';
 
-export interface FakeWakeLock extends WakeLockService {
+interface FakeWakeLock extends WakeLockService {
     activeLockCount: number;
 }
 

@@ -1,6 +1,6 @@
 import type { PhotoStorageService } from '../../src/services/types';
 
-export interface InMemoryPhotoStorage extends PhotoStorageService {
+interface InMemoryPhotoStorage extends PhotoStorageService {
     /** The content of an imported photo is its source URI. */
     base64ByFileName: Map<string, string>;
     shouldFailWrites: boolean;

@@ -1,7 +1,7 @@
 import type { Collections } from '../../src/models/collections';
 import type { Repository } from '../../src/services/types';
 
-export interface InMemoryRepository extends Repository {
+interface InMemoryRepository extends Repository {
     storedCollections: Partial<Collections>;
     /** Number of successful `commitChanges` calls. */
     commitCount: number;

@@ -50,11 +50,26 @@ describe('condition editor', () => {
         ]);
     });
 
-    it('states the sessions and runs of a condition, then deletes them with it', async () => {
+    it('keeps unsaved edits when Saved setups clears the baseline', async () => {
+        await openScreen(createBaselineFixture(), 'Trail 29', 'Dry rocky', 'Increase fork LSC');
+        await pressButtons('Saved setups', /^Clear baseline/, 'Back');
+        expect(screen.getByLabelText('Fork LSC, 9 of 16')).toBeOnTheScreen();
+    });
+
+    it('states the session and run counts before a delete', async () => {
+        await openScreen(
+            createFormerBaselineFixture(),
+            'Trail 29',
+            'Dry rocky',
+            'Delete condition',
+        );
+        expect(screen.getByText('1 session')).toBeOnTheScreen();
+        expect(screen.getByText('1 run')).toBeOnTheScreen();
+    });
+
+    it('deletes the sessions and runs with their condition', async () => {
         const services = await openScreen(createFormerBaselineFixture(), 'Trail 29', 'Dry rocky');
-        await pressButtons('Delete condition');
-        expect(screen.getByText(/1 session and 1 run go with it/)).toBeOnTheScreen();
-        await pressButtons('Delete');
+        await pressButtons('Delete condition', 'Delete');
         expect(getButton('Set a baseline')).toBeOnTheScreen();
         expect(getStoredCollections(services)).toMatchObject({
             sessions: [],

@@ -99,14 +99,17 @@ describe('part swap', () => {
 });
 
 describe('deleting a bike', () => {
-    it('lists its records, then removes all of them in one commit', async () => {
+    it('lists its records in the confirmation', async () => {
+        await openBikeForm(createSessionFixture({}, {}));
+        await pressButtons('Delete bike');
+        expect(screen.getByText('2 runs')).toBeOnTheScreen();
+    });
+
+    it('removes all its records in one commit', async () => {
         const fixture = createSessionFixture({}, { 'fork.LSC': 10 });
         fixture.builder.addSagReading(fixture.bikeId, 37.5, 18);
         const services = await openBikeForm(fixture);
-        await pressButtons('Delete bike');
-        expect(screen.getByText('2 runs')).toBeOnTheScreen();
-
-        await pressButtons('Delete');
+        await pressButtons('Delete bike', 'Delete');
         expect(getButton('Add your first bike')).toBeOnTheScreen();
         expect(getStoredCollections(services)).toEqual(createNotebookBuilder().collections);
         expect(services.repository.commitCount).toBe(1);

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createBikeFixture } from '../fixtures/trailBikeFixtures';
+import { setAppState } from '../support/deviceEvents';
 import { getButton, pressButtons } from '../support/interactions';
 import { openScreen } from '../support/openScreens';
-import { launchApp, setAppState } from '../support/renderApp';
+import { launchApp } from '../support/renderApp';
 
 async function launchWithLoadError() {
     const services = createFakeServices(createBikeFixture().builder.collections);

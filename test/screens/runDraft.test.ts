@@ -3,9 +3,10 @@ import { createSetupValues } from '../../dev/sample/notebookBuilder';
 import { DRY_ROCKY_BASELINE } from '../../dev/sample/trailBike';
 import { saveRunDraft } from '../../src/models/operations/runOperations';
 import { createSessionFixture } from '../fixtures/trailBikeFixtures';
+import { setAppState } from '../support/deviceEvents';
 import { pressButtons, selectOption } from '../support/interactions';
 import { openRunEditor, openScreen } from '../support/openScreens';
-import { advanceTimers, getStoredCollections, restartApp, setAppState } from '../support/renderApp';
+import { advanceTimers, getStoredCollections, restartApp } from '../support/renderApp';
 
 function createDraftFixture() {
     const fixture = createSessionFixture();
@@ -98,7 +99,7 @@ describe("another session's draft", () => {
 
     it('can be discarded from Add run', async () => {
         const services = await openRunEditor(createSupersededDraftFixture());
-        await pressButtons('Discard it');
+        await pressButtons('Delete unsaved run');
         expect(screen.getByLabelText('Fork LSC, 12 of 16')).toBeOnTheScreen();
         expect(getStoredCollections(services).runDraft).toBeNull();
     });

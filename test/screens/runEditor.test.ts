@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createSessionFixture } from '../fixtures/trailBikeFixtures';
+import { setAppState } from '../support/deviceEvents';
 import { getButton, pressButtons, selectOption } from '../support/interactions';
 import { openRunEditor, openScreen, openSession } from '../support/openScreens';
-import { getStoredCollections, setAppState } from '../support/renderApp';
+import { getStoredCollections } from '../support/renderApp';
 
 describe('run editor', () => {
     it('logs and rates a one-click change in four taps from the Garage', async () => {
@@ -14,6 +15,19 @@ describe('run editor', () => {
             changedFields: ['shock.LSR'],
             ratings: { overall: 4 },
         });
+    });
+
+    it('clears a held count that the previous run left unset', async () => {
+        await openRunEditor(createSessionFixture({ 'fork.HSC': null }));
+        await pressButtons('Increase fork HSC');
+        await fireEventAsync(screen.getByLabelText('Fork HSC, 1 of 8'), 'longPress');
+        expect(screen.getByText('No change from run 1')).toBeOnTheScreen();
+    });
+
+    it('reports no change after loading a pressure that displays the same', async () => {
+        await openRunEditor(createSessionFixture({ pressureFront: 87.0228 }));
+        await pressButtons('Load values', 'Baseline');
+        expect(screen.getByText('No change from run 1')).toBeOnTheScreen();
     });
 
     it('compares rows with the baseline and the summary with the previous run', async () => {
@@ -47,7 +61,14 @@ describe('a session that times out while the editor is open', () => {
         expect(getButton('Save in a new session')).toBeEnabled();
     });
 
-    it('refuses Save, then stores the edits as run 1 of a new session', async () => {
+    it('refuses Save with the reason', async () => {
+        const services = await openRunEditor();
+        services.clock.advanceHours(24);
+        await pressButtons('Save');
+        expect(screen.getByText(/^This session has closed/)).toBeOnTheScreen();
+    });
+
+    it('stores the edits as run 1 of a new session', async () => {
         const services = await openSession(createSessionFixture({ 'fork.LSC': 10 }));
         await pressButtons('Add run', 'Increase fork LSC');
         services.clock.advanceHours(24);

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createSessionFixture } from '../fixtures/trailBikeFixtures';
+import { setAppState } from '../support/deviceEvents';
 import { fillFields, getButton, pressButtons, queryButton } from '../support/interactions';
 import { openNewestRun } from '../support/openScreens';
-import { getStoredCollections, setAppState } from '../support/renderApp';
+import { getStoredCollections } from '../support/renderApp';
 
 describe('photo on a run', () => {
     let services: FakeServices;

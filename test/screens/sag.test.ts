@@ -8,13 +8,18 @@ import { openSag, openScreen } from '../support/openScreens';
 import { getStoredCollections } from '../support/renderApp';
 
 describe('sag screen', () => {
-    it('shows one valid end, and disables Save without an error for the untouched end', async () => {
+    it('shows the percentage of one valid end', async () => {
         await openSag();
         await fillFields({ 'Front measured': '37.5' });
         expect(
             screen.getByRole('img', { name: /Front 25.0 percent, rear not measured/ }),
         ).toBeOnTheScreen();
-        expect(screen.queryByText(/^(Enter|Must|Can't)/)).not.toBeOnTheScreen();
+    });
+
+    it('disables Save without an error for an untouched end', async () => {
+        await openSag();
+        await fillFields({ 'Front measured': '37.5' });
+        expect(screen.queryByText(/^(Enter|Must|Can’t)/)).not.toBeOnTheScreen();
         expect(getButton('Save')).toBeDisabled();
     });
 

@@ -1,13 +1,18 @@
-import { screen } from '@testing-library/react-native';
-import { createBaselineFixture, createBikeFixture } from '../fixtures/trailBikeFixtures';
+import { act, screen } from '@testing-library/react-native';
+import {
+    createBaselineFixture,
+    createBikeFixture,
+    createSessionFixture,
+} from '../fixtures/trailBikeFixtures';
 import {
     doubleTapButton,
     fillFields,
     getButton,
     pressButtons,
     queryButton,
+    selectOption,
 } from '../support/interactions';
-import { openRunEditor, openSag, openScreen } from '../support/openScreens';
+import { openRunEditor, openSag, openScreen, openSession } from '../support/openScreens';
 import { createNotebookBuilder, getStoredCollections } from '../support/renderApp';
 
 const FORMS = [
@@ -36,7 +41,7 @@ const FORMS = [
 describe.each(FORMS)(
     'the form for $collectionName',
     ({ collectionName, openForm, textByLabel }) => {
-        it('keeps its edits after a failed write, and saves them on Retry', async () => {
+        it('keeps its edits after a failed write', async () => {
             const services = await openForm();
             await fillFields(textByLabel);
             services.repository.shouldFailWrites = true;
@@ -44,7 +49,13 @@ describe.each(FORMS)(
             for (const [label, text] of Object.entries(textByLabel)) {
                 expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
             }
+        });
 
+        it('saves on Retry', async () => {
+            const services = await openForm();
+            await fillFields(textByLabel);
+            services.repository.shouldFailWrites = true;
+            await pressButtons('Save');
             services.repository.shouldFailWrites = false;
             await pressButtons('Retry');
             expect(getStoredCollections(services)[collectionName]).toHaveLength(1);
@@ -69,6 +80,24 @@ describe.each(FORMS)(
         });
     },
 );
+
+describe('rating', () => {
+    it('is selected before its write has finished', async () => {
+        const services = await openSession(createSessionFixture({}));
+        let finishWrite = () => {};
+        services.repository.commitChanges = () => new Promise((resolve) => (finishWrite = resolve));
+        await selectOption('Overall 4 of 5');
+        expect(screen.getByLabelText('Overall 4 of 5')).toBeChecked();
+        await act(async () => finishWrite());
+    });
+
+    it('is deselected if its write fails', async () => {
+        const services = await openSession(createSessionFixture({}));
+        services.repository.shouldFailWrites = true;
+        await selectOption('Overall 4 of 5');
+        expect(screen.getByLabelText('Overall 4 of 5')).not.toBeChecked();
+    });
+});
 
 describe('Retry', () => {
     it('includes edits that were made after the failure', async () => {

@@ -81,11 +81,14 @@ describe('session summary', () => {
 });
 
 describe('deleting a session', () => {
-    it('states its run count, then removes it from the list of sessions', async () => {
+    it('states its run count in the confirmation', async () => {
+        await openScreen(createRatedSessionFixture(), /^Open session/, 'Delete session');
+        expect(screen.getByText('3 runs')).toBeOnTheScreen();
+    });
+
+    it('removes it from the list of sessions', async () => {
         await openScreen(createRatedSessionFixture(), 'Trail 29', 'All sessions', 'Dry rocky');
-        await pressButtons('Delete session');
-        expect(screen.getByText(/its 3 runs will be removed/)).toBeOnTheScreen();
-        await pressButtons('Delete');
+        await pressButtons('Delete session', 'Delete');
         expect(screen.getByRole('heading', { name: 'No sessions yet' })).toBeOnTheScreen();
     });
 });

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AppState, BackHandler, type AppStateStatus } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 
@@ -24,4 +24,15 @@ export async function pressHardwareBack() {
 
 export async function showKeyboard() {
     await act(async () => useKeyboardStore.setState({ isVisible: true }));
+}
+
+const appStateListeners = new Set<(status: AppStateStatus) => void>();
+
+jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+});
+
+export async function setAppState(status: AppStateStatus) {
+    await act(async () => appStateListeners.forEach((listener) => listener(status)));
 }

@@ -1,5 +1,4 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '../../App';
 import { NotebookBuilder } from '../../dev/sample/notebookBuilder';
 import { createSampleCollections } from '../../dev/sample/sampleCollections';
@@ -42,15 +41,4 @@ export async function restartApp(services: FakeServices) {
 
 export function getStoredCollections({ repository }: FakeServices): Collections {
     return { ...EMPTY_COLLECTIONS, ...repository.storedCollections };
-}
-
-const appStateListeners = new Set<(status: AppStateStatus) => void>();
-
-jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-});
-
-export async function setAppState(status: AppStateStatus) {
-    await act(async () => appStateListeners.forEach((listener) => listener(status)));
 }

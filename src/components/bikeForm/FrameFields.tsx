@@ -41,7 +41,6 @@ export function FrameFields({ form }: { form: BikeForm }): ReactElement {
                     options={WHEEL_SIZES.map((size) => ({ value: size, label: size }))}
                     value={wheelSize.value}
                     onChange={(size) => wheelSize.onChange(size === wheelSize.value ? '' : size)}
-                    isScrollable
                 />
             </LabeledControl>
             <LabeledControl label="Frame">

@@ -6,25 +6,16 @@ import { layoutStyles } from './layoutStyles';
 import type { SingleChoiceProps } from './singleChoice';
 import { Touchable } from './Touchable';
 
-interface ChipGroupProps<Value> extends SingleChoiceProps<Value> {
-    /** Keeps the chips on one line that scrolls across the parent's padding. */
-    isScrollable?: boolean;
-}
-
+/** One line of chips that scrolls across the parent's padding. */
 export function ChipGroup<Value extends string>({
     label,
     options,
     value,
     onChange,
-    isScrollable,
-}: ChipGroupProps<Value>): ReactElement {
+}: SingleChoiceProps<Value>): ReactElement {
     const styles = useStyles();
     const chips = (
-        <View
-            role="radiogroup"
-            aria-label={label}
-            style={isScrollable ? layoutStyles.row : layoutStyles.wrappingRow}
-        >
+        <View role="radiogroup" aria-label={label} style={layoutStyles.row}>
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
@@ -46,9 +37,6 @@ export function ChipGroup<Value extends string>({
             })}
         </View>
     );
-    if (!isScrollable) {
-        return chips;
-    }
     return (
         <ScrollView
             horizontal

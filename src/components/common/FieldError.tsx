@@ -1,8 +1,15 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { IconNote } from './IconNote';
 
 export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+    useEffect(() => {
+        // aria-live has no effect on iOS.
+        if (message && Platform.OS === 'ios') {
+            AccessibilityInfo.announceForAccessibility(message);
+        }
+    }, [message]);
+
     if (!message) {
         return null;
     }

@@ -1,23 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH_TARGET, type ColorRole } from '../../theme';
+import { SPACE, TOUCH_TARGET } from '../../theme';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 
 interface SectionHeaderProps {
     title: string;
-    color?: ColorRole;
     action?: ReactNode;
 }
 
 export function SectionHeader({
     title,
-    color = 'textMuted',
+
     action,
 }: SectionHeaderProps): ReactElement {
     return (
         <View style={[layoutStyles.spreadRow, styles.header]}>
-            <AppText role="heading" variant="overline" color={color} style={layoutStyles.shrink}>
+            <AppText
+                role="heading"
+                variant="overline"
+                color="textMuted"
+                style={layoutStyles.shrink}
+            >
                 {title}
             </AppText>
             {action}

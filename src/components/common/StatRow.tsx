@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
 import { AppText } from './AppText';
 
-export interface Stat {
+interface Stat {
     label: string;
     value: string;
 }

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { TOUCH_TARGET } from '../../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => void;
     style?: StyleProp<ViewStyle>;
 }

@@ -20,7 +20,7 @@ export function DocumentOptions({
     onChooseRuns,
     onExportBrief,
 }: DocumentOptionsProps): ReactElement {
-    const { collections, bike } = useBike(bikeId);
+    const { collections } = useBike(bikeId);
     const hasSetup = getCurrentSetups(collections, bikeId).length > 0;
     const runCount = getBikeRuns(collections, bikeId, MIN_COMPARED_RUN_COUNT).length;
     return (
@@ -42,7 +42,7 @@ export function DocumentOptions({
             <ExportOption
                 icon="description"
                 title="Project brief"
-                subtitle={`Everything recorded for ${bike.name}`}
+                subtitle="Baselines, sag, sessions, timeline"
                 isBusy={isExportingBrief}
                 onPress={onExportBrief}
             />

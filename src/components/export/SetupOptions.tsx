@@ -4,14 +4,13 @@ import { useCollections } from '../../hooks/useCollections';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { Collections } from '../../models/collections';
 import { getRunDetails, summarizeRunChanges } from '../../models/queries/runQueries';
+import { findRunBySetupId } from '../../models/queries/sessionQueries';
 import {
     describeSprings,
     formatSetupTitle,
     getCurrentSetups,
 } from '../../models/queries/setupQueries';
 import type { Setup } from '../../models/setup';
-import { isChangeFlagged } from '../../models/setupChanges';
-import { FLAGGED_VALUE_NOTE } from '../../models/setupFields';
 import { formatFullDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import { AppText } from '../common/AppText';
@@ -58,14 +57,12 @@ export function SetupOptions({
 }
 
 function describeSetup(collections: Collections, setup: Setup): string {
-    const run = collections.runs.findLast(({ setupId }) => setupId === setup.id);
+    const run = findRunBySetupId(collections, setup.id);
     if (!run) {
         return describeSprings(collections, setup);
     }
-    const details = getRunDetails(collections, run);
     return joinParts([
         formatFullDate(run.createdAt),
-        summarizeRunChanges(details),
-        details.changes.some(isChangeFlagged) && FLAGGED_VALUE_NOTE,
+        summarizeRunChanges(getRunDetails(collections, run)),
     ]);
 }

@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SetupEditor } from '../../hooks/useSetupEditor';
 import type { RunPosition } from '../../models/queries/runEditorQueries';
 import { MULTI_CHANGE_WARNING, ONE_CHANGE_FROM_BASELINE_NOTE } from '../../models/run';
-import { describeChangeDirection, type FieldChange } from '../../models/setupChanges';
+import type { SetupValues } from '../../models/setup';
+import {
+    areSetupsEqual,
+    describeChangeDirection,
+    hasSingleChange,
+    type FieldChange,
+} from '../../models/setupChanges';
+import { isTypedField } from '../../models/setupInput';
 import { joinParts } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -11,18 +19,28 @@ import { ChangeTag } from '../setup/ChangeTag';
 
 const MAX_TAG_COUNT = 2;
 
-interface ChangeSummaryProps extends Pick<RunPosition, 'previousRun'> {
+interface ChangeSummaryProps {
+    editor: SetupEditor;
+    position: RunPosition;
+    baseline: SetupValues | null;
     changes: FieldChange[];
-    isOneChangeFromBaseline: boolean;
 }
 
 /** The run editor's live comparison with the previous run. */
 export function ChangeSummary({
+    editor,
+    position,
+    baseline,
     changes,
-    previousRun,
-    isOneChangeFromBaseline,
 }: ChangeSummaryProps): ReactElement {
-    const previousName = previousRun ? `run ${previousRun.index}` : 'baseline';
+    const { fields, values } = editor;
+    const { previousRun, sessionInitialSetup } = position;
+    const initialName =
+        baseline && areSetupsEqual(fields, baseline, sessionInitialSetup)
+            ? 'baseline'
+            : 'the starting setup';
+    const previousName = previousRun ? `run ${previousRun.index}` : initialName;
+    const isOneChangeFromBaseline = hasSingleChange(fields, sessionInitialSetup, values);
 
     function describeChanges(): string {
         const [firstChange] = changes;
@@ -49,6 +67,11 @@ export function ChangeSummary({
                     {describeChanges()}
                 </AppText>
             </View>
+            {changes.some(({ field, from }) => from === null && !isTypedField(field)) && (
+                <AppText variant="caption" color="textMuted">
+                    Set by accident? Hold the count to clear it.
+                </AppText>
+            )}
             {changes.length > 1 && <Banner tone="warning" message={MULTI_CHANGE_WARNING} />}
         </>
     );

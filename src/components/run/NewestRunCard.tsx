@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useRateRun } from '../../hooks/useRateRun';
+import { useRunRatings } from '../../hooks/useRunRatings';
 import type { RunDetails } from '../../models/queries/runQueries';
 import { ANIMATION_DURATION_MS, SPACE } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -20,8 +20,8 @@ export function NewestRunCard({
     details: RunDetails;
     onOpen: () => void;
 }): ReactElement {
-    const rateRun = useRateRun();
     const { run } = details;
+    const { ratings, saveRating } = useRunRatings(run);
     return (
         <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)}>
             <Card isHighlighted style={styles.card}>
@@ -31,8 +31,8 @@ export function NewestRunCard({
                 </AppText>
                 <RatingScale
                     ratingKey="overall"
-                    value={run.ratings?.overall}
-                    onChange={(value) => rateRun({ runId: run.id, key: 'overall', value })}
+                    value={ratings?.overall}
+                    onChange={(value) => saveRating('overall', value)}
                 />
                 {run.impression ? (
                     <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>

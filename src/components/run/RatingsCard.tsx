@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRateRun } from '../../hooks/useRateRun';
+import { useRunRatings } from '../../hooks/useRunRatings';
 import { RATING_KEYS, RATING_LABELS } from '../../models/ratings';
 import type { Run } from '../../models/run';
 import { TOUCH_TARGET } from '../../theme';
@@ -12,12 +12,12 @@ import { TextButton } from '../common/TextButton';
 import { RatingScale } from './RatingScale';
 
 export function RatingsCard({ run }: { run: Run }): ReactElement {
-    const rateRun = useRateRun();
+    const { ratings, saveRating } = useRunRatings(run);
     return (
         <Card style={styles.card}>
-            <CardHeader title="Ratings" detail={run.ratings ? 'Saved as you tap' : 'Not rated'} />
+            <CardHeader title="Ratings" detail={ratings ? 'Saved as you tap' : 'Not rated'} />
             {RATING_KEYS.map((key) => {
-                const rating = run.ratings?.[key];
+                const rating = ratings?.[key];
                 const label = RATING_LABELS[key];
                 return (
                     <View key={key}>
@@ -30,14 +30,14 @@ export function RatingsCard({ run }: { run: Run }): ReactElement {
                                     label="Clear"
                                     accessibilityLabel={`Clear ${label.toLowerCase()} rating`}
                                     color="textMuted"
-                                    onPress={() => rateRun({ runId: run.id, key, value: null })}
+                                    onPress={() => saveRating(key, null)}
                                 />
                             )}
                         </View>
                         <RatingScale
                             ratingKey={key}
                             value={rating}
-                            onChange={(value) => rateRun({ runId: run.id, key, value })}
+                            onChange={(value) => saveRating(key, value)}
                         />
                     </View>
                 );

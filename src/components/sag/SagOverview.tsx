@@ -1,27 +1,14 @@
 import type { ReactElement } from 'react';
-import {
-    findSagDifference,
-    formatSagDifference,
-    formatSagPct,
-    type SagPercentages,
-} from '../../models/sag';
+import { listSagStats, type SagPercentages } from '../../models/sag';
 import { StatRow } from '../common/StatRow';
 import { SagBarChart } from './SagBarChart';
 
-interface SagOverviewProps extends SagPercentages {
+interface SagStatsProps extends SagPercentages {
     hasRear: boolean;
 }
 
-export function SagStats({ frontPct, rearPct, hasRear }: SagOverviewProps): ReactElement {
-    const frontStat = { label: 'Front', value: formatSagPct(frontPct) };
-    const rearStats = [
-        { label: 'Rear', value: formatSagPct(rearPct) },
-        {
-            label: 'Difference',
-            value: formatSagDifference(findSagDifference({ frontPct, rearPct })),
-        },
-    ];
-    return <StatRow stats={hasRear ? [frontStat, ...rearStats] : [frontStat]} />;
+export function SagStats({ hasRear, ...percentages }: SagStatsProps): ReactElement {
+    return <StatRow stats={listSagStats(percentages, hasRear)} />;
 }
 
 /** The percentages and compact bars of a saved reading. */

@@ -33,7 +33,7 @@ export function SetupLinkSheet({
     return (
         <Sheet
             title="Measured with"
-            subtitle="The reading keeps that setup's pressures."
+            subtitle="The reading shows that setup’s pressures."
             onClose={onClose}
         >
             {setups.length === 0 && (

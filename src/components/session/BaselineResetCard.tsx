@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SessionView } from '../../hooks/useSession';
 import { getRecord } from '../../models/records';
-import { describeChangeDirection, getSetupDifferences } from '../../models/setupChanges';
+import { describeChangeDirection, getEffectiveDifferences } from '../../models/setupChanges';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
@@ -16,7 +16,7 @@ export function BaselineResetCard({ view }: { view: SessionView }): ReactElement
     if (!lastRun || !baseline) {
         return null;
     }
-    const differences = getSetupDifferences(
+    const differences = getEffectiveDifferences(
         fields,
         getRecord(collections.setups, lastRun.setupId),
         baseline,

@@ -72,7 +72,6 @@ export function BracketCard({ fields, sessionRuns }: BracketCardProps): ReactEle
                     }))}
                     value={field.key}
                     onChange={setSelectedKey}
-                    isScrollable
                 />
             )}
         </Card>

@@ -20,7 +20,7 @@ export function NewSessionSheet({
     const actions = useActions();
     const { generateId } = useServices();
 
-    const { submit: startSession } = useSubmit(async (conditionId: string) => {
+    const { submitTask: startSession } = useSubmit(async (conditionId: string) => {
         const sessionId = generateId();
         await actions.startSession({ sessionId, conditionId });
         onClose();

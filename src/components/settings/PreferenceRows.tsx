@@ -16,7 +16,7 @@ const THEME_OPTIONS = [
 
 export function PreferenceRows(): ReactElement {
     const prefs = usePrefs();
-    const { submit: updatePrefs } = useSubmit(useActions().updatePrefs, { isIdempotent: true });
+    const { submitTask: updatePrefs } = useSubmit(useActions().updatePrefs, { isIdempotent: true });
     return (
         <>
             <ChoiceRow

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { FieldControl } from '../../hooks/useSetupEditor';
 import { getFieldValue, type SetupValues } from '../../models/setup';
-import { isValueFlagged, type SetupField } from '../../models/setupFields';
+import { formatFieldValue, isValueFlagged, type SetupField } from '../../models/setupFields';
 import {
     defineStyles,
     RADIUS,
@@ -35,7 +35,9 @@ export function StepperRow({ field, control, baseline, onLayout }: StepperRowPro
     const fontScale = useFontScale();
     const { value, error } = control;
     const baselineValue = baseline && getFieldValue(baseline, field.key);
-    const isChanged = baseline !== null && value !== baselineValue;
+    const isChanged =
+        baseline !== null &&
+        formatFieldValue(field, value) !== formatFieldValue(field, baselineValue);
     const isFlagged = isValueFlagged(field, value);
     const spokenName = `${field.end} ${field.circuit ? field.label : field.label.toLowerCase()}`;
 

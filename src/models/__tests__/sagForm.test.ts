@@ -76,8 +76,8 @@ describe('evaluateSagForm', () => {
     });
 
     it.each([
-        ['frontMeasured', '160', "Can't be more than the 150 mm travel"],
-        ['rearMeasured', '60.01', "Can't be more than the 60 mm stroke"],
+        ['frontMeasured', '160', 'Can’t be more than the 150 mm travel'],
+        ['rearMeasured', '60.01', 'Can’t be more than the 60 mm stroke'],
         ['frontMeasured', '0', 'Must be more than 0'],
         ['frontMeasured', '-5', 'Must be more than 0'],
         ['frontMeasured', '0.00001', 'Must be more than 0'],
@@ -123,8 +123,8 @@ describe('evaluateSagForm', () => {
             );
 
             expect(listErrors(result)).toEqual([
-                "Enter the fork's travel",
-                "Enter the shock's stroke",
+                'Enter the fork’s travel',
+                'Enter the shock’s stroke',
             ]);
         });
     });
@@ -156,7 +156,7 @@ describe('evaluateSagForm', () => {
 
         it('names the limit in inches', () => {
             expect(listErrors(evaluateTexts({ frontMeasured: '5.92' }, options))).toEqual([
-                "Can't be more than the 5.91 in travel",
+                'Can’t be more than the 5.91 in travel',
             ]);
         });
     });

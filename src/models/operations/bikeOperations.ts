@@ -17,7 +17,7 @@ import type { OperationContext } from './operation';
 import { createChangeEvent } from './recordFactories';
 
 export const HARDTAIL_REFUSAL =
-    "This bike has shock settings or rear sag recorded, so it can't become a hardtail. Add the hardtail as a new bike.";
+    'This bike has shock settings or rear sag recorded, so it can’t become a hardtail. Add the hardtail as a new bike.';
 
 export const ADJUSTER_REFUSAL =
     'A baseline or run has a value for this adjuster. Switch it off instead, and its history stays.';

@@ -1,6 +1,7 @@
 import type { CollectionChanges, Collections } from '../collections';
 import { conditionSchema, type Condition } from '../condition';
 import { getSetupFields } from '../queries/bikeQueries';
+import { getConditionSessions } from '../queries/sessionQueries';
 import { collectIds, findRecord, removeRecord, upsertRecord } from '../records';
 import { EMPTY_SETUP_VALUES, type SetupValues } from '../setup';
 import { areSetupsEqual, formatValueChange, getTokenChanges } from '../setupChanges';
@@ -64,7 +65,7 @@ export function saveCondition(
 
 /** Deletes the condition with its sessions, their runs, and its current and former baselines. */
 export function deleteCondition(collections: Collections, conditionId: string): CollectionChanges {
-    const sessions = collections.sessions.filter((session) => session.conditionId === conditionId);
+    const sessions = getConditionSessions(collections, conditionId);
     const baselines = collections.setups.filter(
         (setup) => setup.baselineConditionId === conditionId,
     );

@@ -6,11 +6,11 @@ import { getRestartSetup } from '../queries/setupQueries';
 import { getRecord, removeRecord, upsertRecord } from '../records';
 import type { Run } from '../run';
 import { runDraftSchema, type RunDraft } from '../runDraft';
-import type { Setup, SetupValues } from '../setup';
+import { setupValuesSchema, type Setup, type SetupValues } from '../setup';
 import { areSetupsEqual, getChangedFields } from '../setupChanges';
 import { removeSetups } from './cascades';
 import type { OperationContext } from './operation';
-import { createSetup } from './recordFactories';
+import { copySetup, createSetup } from './recordFactories';
 import { openSession, requireOpenSession } from './sessionOperations';
 
 interface NewRunInput {
@@ -107,10 +107,16 @@ export function editRun(
     const session = requireOpenSession(collections, run.sessionId);
     const { bikeId } = session;
     const fields = getSetupFields(collections, bikeId);
-    if (areSetupsEqual(fields, getRecord(collections.setups, run.setupId), values)) {
+    const replacedSetup = getRecord(collections.setups, run.setupId);
+    if (areSetupsEqual(fields, replacedSetup, values)) {
         return {};
     }
-    const setup = createSetup(collections, { bikeId, values, baselineConditionId: null }, context);
+    // A copy, because the run was ridden on the parts that were fitted when it was added.
+    const setup = copySetup(
+        { ...replacedSetup, ...setupValuesSchema.parse(values) },
+        null,
+        context,
+    );
     const changedFields = getChangedFields(
         fields,
         getPreviousSetup(collections, session, run.index),

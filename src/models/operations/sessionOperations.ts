@@ -46,6 +46,16 @@ export function openSession(
     };
 }
 
+/** Moves a draft of the same condition to the new session, which closes any earlier one. */
+function transferRunDraft(
+    { runDraft, sessions }: Collections,
+    { sessionId, conditionId }: SessionInput,
+): CollectionChanges {
+    return runDraft && getRecord(sessions, runDraft.sessionId).conditionId === conditionId
+        ? { runDraft: { ...runDraft, sessionId } }
+        : {};
+}
+
 export function startSession(
     collections: Collections,
     input: SessionInput,
@@ -59,7 +69,10 @@ export function startSession(
             `Set a baseline for ${condition.name} first.`,
         );
     }
-    return openSession(collections, { ...input, sourceSetup: baseline }, context);
+    return {
+        ...openSession(collections, { ...input, sourceSetup: baseline }, context),
+        ...transferRunDraft(collections, input),
+    };
 }
 
 export function endSession(collections: Collections, sessionId: string): CollectionChanges {

@@ -1,4 +1,4 @@
-import { formatCount } from '../../utils/text';
+import { formatNonZeroCounts } from '../../utils/text';
 import type { BikeSpec } from '../bike';
 import type { Collections } from '../collections';
 import { BIKE_ENDS } from '../component';
@@ -12,7 +12,7 @@ import {
     getSetupFields,
     getSuspension,
 } from './bikeQueries';
-import { countRuns, getBikeSessions } from './sessionQueries';
+import { describeSessionRecords, getBikeSessions } from './sessionQueries';
 
 export function findBikeSpec(collections: Collections, bikeId: string): BikeSpec | null {
     const bike = findRecord(collections.bikes, bikeId);
@@ -80,15 +80,12 @@ export function countNewlyFlaggedSetups(
 
 /** For example `['2 conditions', '14 runs']`. Record types that the bike lacks are omitted. */
 export function describeBikeRecords(collections: Collections, bikeId: string): string[] {
-    const sessions = getBikeSessions(collections, bikeId);
-    const countByNoun = {
-        condition: getBikeConditions(collections, bikeId).length,
-        session: sessions.length,
-        run: countRuns(collections, sessions),
-        'sag reading': getBikeSagReadings(collections, bikeId).length,
-        'timeline event': getBikeEvents(collections, bikeId).length,
-    };
-    return Object.entries(countByNoun).flatMap(([noun, count]) =>
-        count > 0 ? formatCount(count, noun) : [],
-    );
+    return [
+        ...formatNonZeroCounts({ condition: getBikeConditions(collections, bikeId).length }),
+        ...describeSessionRecords(collections, getBikeSessions(collections, bikeId)),
+        ...formatNonZeroCounts({
+            'sag reading': getBikeSagReadings(collections, bikeId).length,
+            'timeline event': getBikeEvents(collections, bikeId).length,
+        }),
+    ];
 }

@@ -1,10 +1,18 @@
+import { joinParts } from '../../utils/text';
 import type { Collections } from '../collections';
 import type { Condition } from '../condition';
 import { getRecord } from '../records';
 import { isMultiChange, type Run } from '../run';
 import type { Session } from '../session';
-import { describeFormerParts, type Setup } from '../setup';
-import { formatChangeLabel, getSetupChanges, type FieldChange } from '../setupChanges';
+import { describeFormerParts, haveSameParts, type Setup } from '../setup';
+import {
+    formatChangeLabel,
+    getSetupChanges,
+    hasSingleChange,
+    isChangeFlagged,
+    type FieldChange,
+} from '../setupChanges';
+import { FLAGGED_VALUE_NOTE } from '../setupFields';
 import { getSetupFields, getSuspension } from './bikeQueries';
 import { getSessionRuns } from './sessionQueries';
 
@@ -16,7 +24,7 @@ export interface RunDetails {
     setup: Setup;
     changes: FieldChange[];
     /** Shown instead of change labels when `changes` is empty. */
-    unchangedLabel: 'Baseline' | 'Repeat';
+    unchangedLabel: 'Baseline' | 'Repeat' | 'Part swap';
     /** True for a multi-change run that differs from the session's initial setup in one field. */
     isOneChangeFromBaseline: boolean;
     formerPartsNote: string | null;
@@ -46,15 +54,15 @@ export function getRunDetails(collections: Collections, run: Run): RunDetails {
     const initialSetup = getRecord(collections.setups, session.initialSetupId);
     const previousSetup = getPreviousSetup(collections, session, run.index);
     const fields = getSetupFields(collections, session.bikeId);
+    const repeatLabel = haveSameParts(previousSetup, setup) ? 'Repeat' : 'Part swap';
     return {
         run,
         session,
         condition: getRecord(collections.conditions, session.conditionId),
         setup,
         changes: getSetupChanges(fields, previousSetup, setup),
-        unchangedLabel: previousSetup === initialSetup ? 'Baseline' : 'Repeat',
-        isOneChangeFromBaseline:
-            isMultiChange(run) && getSetupChanges(fields, initialSetup, setup).length === 1,
+        unchangedLabel: previousSetup === initialSetup ? 'Baseline' : repeatLabel,
+        isOneChangeFromBaseline: isMultiChange(run) && hasSingleChange(fields, initialSetup, setup),
         formerPartsNote: describeFormerParts(setup, getSuspension(collections, session.bikeId)),
     };
 }
@@ -64,7 +72,8 @@ export function getSessionRunDetails(collections: Collections, sessionId: string
     return getSessionRuns(collections, sessionId).map((run) => getRunDetails(collections, run));
 }
 
-/** The run's change labels as one line of text. */
+/** The run's change labels as one line of text, with a note if a value is flagged. */
 export function summarizeRunChanges({ changes, unchangedLabel }: RunDetails): string {
-    return changes.length > 0 ? changes.map(formatChangeLabel).join(', ') : unchangedLabel;
+    const labels = changes.map(formatChangeLabel).join(', ') || unchangedLabel;
+    return joinParts([labels, changes.some(isChangeFlagged) && FLAGGED_VALUE_NOTE]);
 }

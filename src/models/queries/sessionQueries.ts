@@ -1,5 +1,6 @@
 import { groupItems, sortNewestFirst } from '../../utils/arrays';
 import { memoizeByReference } from '../../utils/memoize';
+import { formatNonZeroCounts } from '../../utils/text';
 import type { Collections } from '../collections';
 import type { Run } from '../run';
 import type { Session } from '../session';
@@ -56,4 +57,24 @@ export function getBikeRuns(collections: Collections, bikeId: string, maxCount =
 
 export function countRuns(collections: Collections, sessions: readonly Session[]): number {
     return sessions.reduce((count, { id }) => count + getSessionRuns(collections, id).length, 0);
+}
+
+export function getConditionSessions({ sessions }: Collections, conditionId: string): Session[] {
+    return sessions.filter((session) => session.conditionId === conditionId);
+}
+
+export function findRunBySetupId({ runs }: Collections, setupId: string): Run | undefined {
+    return runs.findLast((run) => run.setupId === setupId);
+}
+
+/** For example `['2 sessions', '9 runs', '1 unsaved run']`. A count of zero is omitted. */
+export function describeSessionRecords(
+    collections: Collections,
+    sessions: readonly Session[],
+): string[] {
+    return formatNonZeroCounts({
+        session: sessions.length,
+        run: countRuns(collections, sessions),
+        'unsaved run': sessions.filter(({ id }) => id === collections.runDraft?.sessionId).length,
+    });
 }

@@ -1,14 +1,16 @@
 import { sortNewestFirst } from '../../utils/arrays';
+import { formatPressure } from '../../utils/pressure';
 import { formatQuantity } from '../../utils/quantity';
+import { joinParts } from '../../utils/text';
 import type { Collections } from '../collections';
-import { END_POSITIONS } from '../component';
 import type { Condition } from '../condition';
 import { findRecord, getRecord } from '../records';
 import { formatRunTitle } from '../run';
 import type { Session } from '../session';
-import { getFieldValue, type Setup } from '../setup';
-import { getBikeConditions, getSetupFields } from './bikeQueries';
-import { getBikeRuns } from './sessionQueries';
+import type { Setup } from '../setup';
+import { SPRING_RATE_UNIT } from '../setupFields';
+import { getBikeConditions } from './bikeQueries';
+import { findRunBySetupId, getBikeRuns } from './sessionQueries';
 
 const CURRENT_RUN_COUNT = 10;
 
@@ -42,12 +44,12 @@ export function getSavedSetups({ setups }: Collections, bikeId: string): Setup[]
 
 /** For example `Dry rocky baseline` or `Run 3 · Dry rocky`. */
 export function formatSetupTitle(collections: Collections, setup: Setup): string {
-    const { conditions, sessions, runs } = collections;
+    const { conditions, sessions } = collections;
     if (setup.baselineConditionId !== null) {
         const { name, baselineSetupId } = getRecord(conditions, setup.baselineConditionId);
         return baselineSetupId === setup.id ? `${name} baseline` : `Former ${name} baseline`;
     }
-    const run = runs.findLast(({ setupId }) => setupId === setup.id);
+    const run = findRunBySetupId(collections, setup.id);
     if (!run) {
         return 'Start of a session';
     }
@@ -57,15 +59,22 @@ export function formatSetupTitle(collections: Collections, setup: Setup): string
 
 /** For example `87 psi front, 450 lb/in rear`; empty if the setup has neither value. */
 export function describeSprings(collections: Collections, setup: Setup): string {
-    return getSetupFields(collections, setup.bikeId)
-        .filter(({ kind }) => kind === 'pressure' || kind === 'springRate')
-        .flatMap(({ key, unit, end }) => {
-            const value = getFieldValue(setup, key);
-            return value === null
-                ? []
-                : `${formatQuantity(value, unit)} ${END_POSITIONS[end].toLowerCase()}`;
-        })
-        .join(', ');
+    const { pressureUnit } = collections.prefs;
+    const describeEnd = (
+        position: string,
+        pressurePsi: number | null,
+        springRate: number | null,
+    ): (string | false)[] => [
+        pressurePsi !== null && `${formatPressure(pressurePsi, pressureUnit)} ${position}`,
+        springRate !== null && `${formatQuantity(springRate, SPRING_RATE_UNIT)} ${position}`,
+    ];
+    return joinParts(
+        [
+            ...describeEnd('front', setup.pressureFront, setup.springRateFront),
+            ...describeEnd('rear', setup.pressureRear, setup.springRateRear),
+        ],
+        ', ',
+    );
 }
 
 /** Returns the setup that a session which continues `closedSession` starts from. */

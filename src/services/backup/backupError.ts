@@ -25,7 +25,7 @@ const RECORD_NOUNS: Record<keyof RecordCollections, string> = {
     serviceEvents: 'Timeline',
 };
 
-export type BackupErrorReason = keyof typeof USER_MESSAGES;
+type BackupErrorReason = keyof typeof USER_MESSAGES;
 
 /** Rejects a backup as a whole. `userMessage` gives the rider the cause. */
 export class BackupError extends Error {

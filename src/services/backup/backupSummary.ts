@@ -1,6 +1,6 @@
 import type { RecordCollections } from '../../models/collections';
 import { getReferencedPhotoNames } from '../../models/queries/photoQueries';
-import { formatCount, joinParts } from '../../utils/text';
+import { formatNonZeroCounts } from '../../utils/text';
 import type { Backup } from './backupFormat';
 
 /** Lists the images in the file that one of its records refers to. */
@@ -14,25 +14,21 @@ export function listBackupPhotos({
         .map(([fileName, base64]) => ({ fileName, base64 }));
 }
 
-/** Uses no-break spaces, so that a count never wraps away from its noun. */
-function describeCount(count: number, noun: string): string {
-    return count > 0 ? formatCount(count, noun).replaceAll(' ', '\u00A0') : '';
-}
-
 /** For example `2 bikes, 14 runs, 3 photos`. */
 function describeContents(
     { bikes, sessions, runs, sagReadings, serviceEvents }: RecordCollections,
     photoCount: number,
 ): string {
-    const counts = [
-        describeCount(bikes.length, 'bike'),
-        describeCount(sessions.length, 'session'),
-        describeCount(runs.length, 'run'),
-        describeCount(sagReadings.length, 'sag reading'),
-        describeCount(serviceEvents.length, 'event'),
-        describeCount(photoCount, 'photo'),
-    ];
-    return joinParts(counts, ', ') || 'no bikes';
+    const counts = formatNonZeroCounts({
+        bike: bikes.length,
+        session: sessions.length,
+        run: runs.length,
+        'sag reading': sagReadings.length,
+        event: serviceEvents.length,
+        photo: photoCount,
+    });
+    // No-break spaces keep each count on one line with its noun.
+    return counts.map((count) => count.replaceAll(' ', '\u00A0')).join(', ') || 'no bikes';
 }
 
 export function describeBackupContents(backup: Backup): string {

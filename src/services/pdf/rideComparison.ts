@@ -1,7 +1,7 @@
 import { createComparison } from '../../models/comparison';
 import type { RunDetails } from '../../models/queries/runQueries';
 import { getRecord } from '../../models/records';
-import { formatRunTitle } from '../../models/run';
+import { formatRunTime, formatRunTitle } from '../../models/run';
 import { isChangeFlagged } from '../../models/setupChanges';
 import { formatCount, joinParts } from '../../utils/text';
 import {
@@ -15,7 +15,7 @@ import {
 } from './layout/nodes';
 import { createHangingIndent } from './layout/rows';
 import { createPdfDocument, type DocumentContext, type PdfDocument } from './pdfDocument';
-import { createComparisonTable, formatRunTime } from './sections/comparisonTable';
+import { createComparisonTable } from './sections/comparisonTable';
 import { createFlagLegend } from './sections/flaggedValues';
 import { createRunTags } from './sections/runTags';
 import { createSection, LABEL_COLUMN_WIDTH } from './sections/section';

@@ -5,6 +5,7 @@ import {
     getSuspension,
 } from '../../models/queries/bikeQueries';
 import { getRunDetails } from '../../models/queries/runQueries';
+import { findRunBySetupId } from '../../models/queries/sessionQueries';
 import { formatSetupTitle } from '../../models/queries/setupQueries';
 import { findRecord, getRecord } from '../../models/records';
 import { describeFormerParts, type Setup } from '../../models/setup';
@@ -42,7 +43,7 @@ export function createSetupCard(context: DocumentContext, setupId: string): PdfD
     const { collections } = context;
     const setup = getRecord(collections.setups, setupId);
     const bike = getRecord(collections.bikes, setup.bikeId);
-    const run = collections.runs.find((candidate) => candidate.setupId === setupId);
+    const run = findRunBySetupId(collections, setupId);
     const details = run && getRunDetails(collections, run);
     const condition =
         details?.condition ?? findRecord(collections.conditions, setup.baselineConditionId);

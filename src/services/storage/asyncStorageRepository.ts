@@ -3,6 +3,7 @@ import {
     type CollectionChanges,
     type Collections,
 } from '../../models/collections';
+import { createTaskQueue } from '../../utils/promises';
 import type { Repository } from '../types';
 import {
     formatChunkKey,
@@ -32,14 +33,8 @@ export function createAsyncStorageRepository(
     generateId: () => string,
 ): Repository {
     let isStorageVerified = false;
-    let lastOperation: Promise<unknown> = Promise.resolve();
-
     // The cleanup of one commit would remove the new chunks of an overlapping commit.
-    function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-        const result = lastOperation.then(operation, operation);
-        lastOperation = result;
-        return result;
-    }
+    const enqueueOperation = createTaskQueue();
 
     async function loadCollections(): Promise<Partial<Collections>> {
         isStorageVerified = false;

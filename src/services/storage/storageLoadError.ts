@@ -1,4 +1,4 @@
-export type StorageLoadErrorReason = 'corrupt' | 'newerFormat';
+type StorageLoadErrorReason = 'corrupt' | 'newerFormat';
 
 /** Storage was read, but its content is unusable. I/O errors propagate unchanged. */
 export class StorageLoadError extends Error {

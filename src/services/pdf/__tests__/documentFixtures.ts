@@ -1,5 +1,6 @@
-import { createComponentSpec, NotebookBuilder } from '../../../../dev/sample/notebookBuilder';
-import { DRY_ROCKY_BASELINE, TRAIL_BIKE_SPEC } from '../../../../dev/sample/trailBike';
+import { createComponentSpec, type NotebookBuilder } from '../../../../dev/sample/notebookBuilder';
+import { TRAIL_BIKE_SPEC } from '../../../../dev/sample/trailBike';
+import { createBaselineFixture } from '../../../../test/fixtures/trailBikeFixtures';
 import type { ComponentSpec } from '../../../models/component';
 import { saveBike } from '../../../models/operations/bikeOperations';
 import type { DocumentContext } from '../pdfDocument';
@@ -12,14 +13,7 @@ export const REPLACEMENT_FORK = { ...TRAIL_BIKE_SPEC.fork, model: 'Fox 38', trav
 
 /** The trail bike with one condition and its baseline. */
 export function createTrailNotebook() {
-    const builder = new NotebookBuilder(NOW);
-    const bikeId = builder.addBike(TRAIL_BIKE_SPEC);
-    const conditionId = builder.addCondition(
-        bikeId,
-        'Dry rocky',
-        DRY_ROCKY_BASELINE,
-        'Quarry line',
-    );
+    const { builder, bikeId, conditionId } = createBaselineFixture();
     return {
         builder,
         bikeId,

@@ -2,7 +2,7 @@ import { renderHtml } from './html';
 import type { LayoutNode } from './nodes';
 import { sumHeights } from './pagination';
 
-export interface Column {
+interface Column {
     content?: LayoutNode;
     /** Columns without a width share the remaining space equally. */
     width?: number;

@@ -1,7 +1,6 @@
 import type { Comparison, ComparisonCell, ComparisonSection } from '../../../models/comparison';
 import type { RunDetails } from '../../../models/queries/runQueries';
-import { formatRunTitle, type Run } from '../../../models/run';
-import { formatFullDate, formatTime } from '../../../utils/dates';
+import { formatRunTime, formatRunTitle } from '../../../models/run';
 import { renderHtml } from '../layout/html';
 import {
     createDivider,
@@ -21,10 +20,6 @@ import { createSection } from './section';
 const ROW_LABEL_WIDTH = 176;
 // The pill's border takes 2 px of the line height, so that every row is equally tall.
 const DIFFERENT_CELL_STYLE = `line-height:${TEXT_STYLES.label.lineHeight - 2}px;background:${PRINT_COLORS.accentSurface}`;
-
-export function formatRunTime({ createdAt }: Run): string {
-    return `${formatFullDate(createdAt)}, ${formatTime(createdAt)}`;
-}
 
 function createTableRow(label: string, cells: LayoutNode[]): LayoutNode {
     const columns = [

@@ -1,29 +1,8 @@
-import { END_POSITIONS } from '../../../models/component';
-import {
-    describeSagLengths,
-    findSagDifference,
-    formatSagDifference,
-    formatSagPct,
-    type SagReading,
-} from '../../../models/sag';
+import { describeSagLengths, listSagStats, type SagReading } from '../../../models/sag';
 import type { LengthUnit } from '../../../utils/length';
 import { createStack, createText, type LayoutNode } from '../layout/nodes';
 import { createRow } from '../layout/rows';
 import { createSagChart } from './sagChart';
-
-interface SagStat {
-    label: string;
-    value: string;
-}
-
-export function listSagStats(reading: SagReading, hasRear: boolean): SagStat[] {
-    const frontStat = { label: END_POSITIONS.fork, value: formatSagPct(reading.frontPct) };
-    const rearStats = [
-        { label: END_POSITIONS.shock, value: formatSagPct(reading.rearPct) },
-        { label: 'Difference', value: formatSagDifference(findSagDifference(reading)) },
-    ];
-    return hasRear ? [frontStat, ...rearStats] : [frontStat];
-}
 
 /** The percentages and measured lengths of `reading`, beside its bar chart. */
 export function createSagOverview(reading: SagReading, lengthUnit: LengthUnit): LayoutNode {

@@ -2,7 +2,7 @@ import type { Collections } from '../../../models/collections';
 import { getBikeSagReadings } from '../../../models/queries/bikeQueries';
 import { describeSprings } from '../../../models/queries/setupQueries';
 import { findRecord } from '../../../models/records';
-import { describeSagLengths, type SagReading } from '../../../models/sag';
+import { describeSagLengths, listSagStats, type SagReading } from '../../../models/sag';
 import { formatFullDate } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
 import {
@@ -14,7 +14,7 @@ import {
     type LayoutNode,
 } from '../layout/nodes';
 import { createRow } from '../layout/rows';
-import { createSagOverview, listSagStats } from './sagOverview';
+import { createSagOverview } from './sagOverview';
 import { createSection, LABEL_COLUMN_WIDTH } from './section';
 
 const STAT_COLUMN_WIDTH = 83;

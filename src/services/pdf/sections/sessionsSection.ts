@@ -4,7 +4,7 @@ import { getSetupFields, getSuspension } from '../../../models/queries/bikeQueri
 import { getBikeSessions, getSessionRuns } from '../../../models/queries/sessionQueries';
 import { calculateRatingAverage, RATING_KEYS, RATING_LABELS } from '../../../models/ratings';
 import { getRecord } from '../../../models/records';
-import { isMultiChange, type Run } from '../../../models/run';
+import { countRatedRuns, isMultiChange, type Run } from '../../../models/run';
 import type { Session } from '../../../models/session';
 import { describeFormerParts, type Setup } from '../../../models/setup';
 import {
@@ -41,7 +41,7 @@ function createTableRow(label: string, ratingTexts: string[], variant: TextVaria
 }
 
 function describeRunCounts(session: Session, runs: Run[]): string {
-    const ratedCount = runs.filter(({ ratings }) => ratings !== null).length;
+    const ratedCount = countRatedRuns(runs);
     const multiChangeCount = runs.filter(isMultiChange).length;
     return joinParts([
         formatCount(runs.length, 'run'),

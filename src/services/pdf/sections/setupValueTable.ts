@@ -1,5 +1,5 @@
 import type { Collections } from '../../../models/collections';
-import { listComponents, type Component } from '../../../models/component';
+import { isModelReplaced, listComponents, type Component } from '../../../models/component';
 import { getSetupFields, getSuspension } from '../../../models/queries/bikeQueries';
 import { getFieldValue, getRecordedModel, type Setup } from '../../../models/setup';
 import {
@@ -56,9 +56,10 @@ function createRecordedHeading(
     lengthUnit: LengthUnit,
 ): LayoutNode {
     const model = getRecordedModel(setup, component.end) || component.model;
-    // A setup stores no travel or stroke, so they are unknown for a part that was swapped since.
-    const detail =
-        model === component.model ? describeComponent(component, lengthUnit) : 'No longer fitted';
+    // A setup stores no travel or stroke, so only the component's current ones can be given.
+    const detail = isModelReplaced(model, component.model)
+        ? 'No longer fitted'
+        : `Currently: ${describeComponent(component, lengthUnit)}`;
     return createComponentHeading(component.end, model, detail);
 }
 

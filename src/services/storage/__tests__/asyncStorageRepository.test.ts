@@ -1,14 +1,14 @@
 import { createFakeAsyncStorage } from '../../../../test/fakes/fakeAsyncStorage';
 import { createAsyncStorageRepository } from '../asyncStorageRepository';
 import {
-    createLabelledCollections,
+    createLabeledCollections,
     createRepository,
     createSeededStorage,
     findChunkKeys,
 } from './storageFixtures';
 
-const oldCollections = createLabelledCollections('old');
-const newCollections = createLabelledCollections('new');
+const oldCollections = createLabeledCollections('old');
+const newCollections = createLabeledCollections('new');
 
 describe('createAsyncStorageRepository', () => {
     it('loads no collections on a fresh install', async () => {
@@ -75,7 +75,7 @@ describe('createAsyncStorageRepository', () => {
     });
 
     it('loads 20,000 runs of 3-byte characters within the Android value size limit', async () => {
-        const collections = createLabelledCollections('large', 20_000);
+        const collections = createLabeledCollections('large', 20_000);
         const storage = await createSeededStorage(collections);
 
         const { runs } = await createRepository(storage).loadCollections();
@@ -84,7 +84,7 @@ describe('createAsyncStorageRepository', () => {
     });
 
     it('keeps the manifest under the iOS inline limit of 1,024 characters', async () => {
-        const storage = await createSeededStorage(createLabelledCollections('large', 20_000));
+        const storage = await createSeededStorage(createLabeledCollections('large', 20_000));
 
         expect((await storage.getItem('manifest'))?.length).toBeLessThan(1024);
     });

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../keyValueStorage';
 import { StorageLoadError } from '../storageLoadError';
 import {
-    createLabelledCollections,
+    createLabeledCollections,
     createRepository,
     createSeededStorage,
     findChunkKeys,
@@ -46,13 +46,13 @@ const LOAD_ERROR_CASES: LoadErrorCase[] = [
     },
 ];
 
-const restoredCollections = createLabelledCollections('restored');
+const restoredCollections = createLabeledCollections('restored');
 
 describe.each(LOAD_ERROR_CASES)(
     'storage with $description',
     ({ expectedReason, modifyStorage }) => {
-        async function provokeLoadError() {
-            const storage = await createSeededStorage(createLabelledCollections('old'));
+        async function triggerLoadError() {
+            const storage = await createSeededStorage(createLabeledCollections('old'));
             const [runsChunkKey] = await findChunkKeys(storage, 'runs');
             await modifyStorage(storage, runsChunkKey!);
             const repository = createRepository(storage);
@@ -61,14 +61,14 @@ describe.each(LOAD_ERROR_CASES)(
         }
 
         it(`fails to load with reason ${expectedReason}`, async () => {
-            const { loadError } = await provokeLoadError();
+            const { loadError } = await triggerLoadError();
 
             expect(loadError).toBeInstanceOf(StorageLoadError);
             expect(loadError).toHaveProperty('reason', expectedReason);
         });
 
         it('rejects a partial commit without writing', async () => {
-            const { storage, repository } = await provokeLoadError();
+            const { storage, repository } = await triggerLoadError();
             const expectedEntries = storage.getPersistedEntries();
 
             await expect(repository.commitChanges({ bikes: [] })).rejects.toThrow(StorageLoadError);
@@ -77,7 +77,7 @@ describe.each(LOAD_ERROR_CASES)(
         });
 
         it('accepts a commit that replaces every collection', async () => {
-            const { repository } = await provokeLoadError();
+            const { repository } = await triggerLoadError();
 
             await repository.commitChanges(restoredCollections);
 
@@ -85,7 +85,7 @@ describe.each(LOAD_ERROR_CASES)(
         });
 
         it('still fails to load after the manifest write of a restore fails', async () => {
-            const { storage, repository } = await provokeLoadError();
+            const { storage, repository } = await triggerLoadError();
             const chunkCount = Object.keys(restoredCollections).length;
             storage.injectFault({
                 writeIndex: chunkCount,
@@ -104,7 +104,7 @@ describe.each(LOAD_ERROR_CASES)(
         });
 
         it('accepts a partial commit after deleteAllCollections', async () => {
-            const { repository } = await provokeLoadError();
+            const { repository } = await triggerLoadError();
 
             await repository.deleteAllCollections();
             await repository.commitChanges({ bikes: [] });

@@ -5,7 +5,7 @@ import { createAsyncStorageRepository } from '../asyncStorageRepository';
 import type { KeyValueStorage } from '../keyValueStorage';
 
 /** The repository does not inspect records, so these only identify their commit by `label`. */
-export function createLabelledCollections(label: string, runCount = 1) {
+export function createLabeledCollections(label: string, runCount = 1) {
     const records = [{ id: label }];
     return {
         bikes: records,

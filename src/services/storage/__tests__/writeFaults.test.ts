@@ -1,14 +1,10 @@
 import { createFakeAsyncStorage } from '../../../../test/fakes/fakeAsyncStorage';
 import type { Repository } from '../../types';
-import {
-    createLabelledCollections,
-    createRepository,
-    createSeededStorage,
-} from './storageFixtures';
+import { createLabeledCollections, createRepository, createSeededStorage } from './storageFixtures';
 
 const TWO_CHUNK_RUN_COUNT = 1200;
-const oldCollections = createLabelledCollections('old');
-const newCollections = createLabelledCollections('new', TWO_CHUNK_RUN_COUNT);
+const oldCollections = createLabeledCollections('old');
+const newCollections = createLabeledCollections('new', TWO_CHUNK_RUN_COUNT);
 const partialChanges = { setups: newCollections.setups, runs: newCollections.runs };
 
 const OPERATIONS = [
