@@ -18,6 +18,20 @@ module.exports = {
         testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
         modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
         setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+        // As in the bundles, the app's own source goes through the React Compiler.
+        transform: {
+            '^(?!.*(node_modules|__tests__)).*/src/.*\\.tsx?$': [
+                'babel-jest',
+                {
+                    caller: {
+                        name: 'metro',
+                        bundler: 'jest',
+                        platform,
+                        supportsReactCompiler: true,
+                    },
+                },
+            ],
+        },
         transformIgnorePatterns: [
             `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
             '/node_modules/@react-native/babel-preset/',
