@@ -40,3 +40,7 @@ export function chunkItems<Item>(items: readonly Item[], chunkSize: number): Ite
         items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
     );
 }
+
+export function haveSameItems(left: readonly unknown[], right: readonly unknown[]): boolean {
+    return left.length === right.length && left.every((item, index) => item === right[index]);
+}

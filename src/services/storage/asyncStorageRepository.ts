@@ -6,11 +6,12 @@ import {
 import { createTaskQueue } from '../../utils/promises';
 import type { Repository } from '../types';
 import {
+    createChunkSerializer,
     formatChunkKey,
     getChunkKeys,
     isChunkKey,
     readCollection,
-    serializeChunks,
+    type ChunkSerializer,
 } from './chunks';
 import type { KeyValueStorage, StorageEntry } from './keyValueStorage';
 import {
@@ -33,6 +34,7 @@ export function createAsyncStorageRepository(
     generateId: () => string,
 ): Repository {
     let isStorageVerified = false;
+    const serializeChunks = createChunkSerializer();
     // The cleanup of one commit would remove the new chunks of an overlapping commit.
     const enqueueOperation = createTaskQueue();
 
@@ -60,7 +62,7 @@ export function createAsyncStorageRepository(
         if (await isFreshInstall(storage)) {
             await writeManifest(storage, EMPTY_MANIFEST);
         }
-        const revisions = await writeChunks(storage, changes, generateId());
+        const revisions = await writeChunks(storage, changes, generateId(), serializeChunks);
         const manifest = {
             ...baseManifest,
             collections: { ...baseManifest.collections, ...revisions },
@@ -112,11 +114,12 @@ async function writeChunks(
     storage: KeyValueStorage,
     changes: CollectionChanges,
     revisionId: string,
+    serializeChunks: ChunkSerializer,
 ): Promise<Manifest['collections']> {
     const revisions: Manifest['collections'] = {};
     const entries: StorageEntry[] = [];
     for (const name of COLLECTION_NAMES.filter((name) => changes[name] !== undefined)) {
-        const chunks = serializeChunks(changes[name]);
+        const chunks = serializeChunks(name, changes[name]);
         revisions[name] = { revisionId, chunkCount: chunks.length };
         chunks.forEach((chunk, chunkIndex) => {
             entries.push([formatChunkKey(name, revisionId, chunkIndex), chunk]);

@@ -1,3 +1,4 @@
+import { chunkItems, haveSameItems } from '../../utils/arrays';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { CollectionRevision } from './manifest';
 import { parseStoredJson } from './parseStoredJson';
@@ -24,20 +25,41 @@ export function getChunkKeys(name: string, revision: CollectionRevision): string
     );
 }
 
+interface SerializedBatch {
+    records: unknown[];
+    chunks: string[];
+}
+
 /** Returns at least one chunk. Each is valid JSON: an array is split between records. */
-export function serializeChunks(collection: unknown): string[] {
-    return Array.isArray(collection) ? serializeRecords(collection) : [JSON.stringify(collection)];
+export type ChunkSerializer = (name: string, collection: unknown) => string[];
+
+/** Records are immutable, so a batch of the same records as last time reuses its JSON. */
+export function createChunkSerializer(): ChunkSerializer {
+    const batchesByName = new Map<string, SerializedBatch[]>();
+    return (name, collection) => {
+        if (!Array.isArray(collection) || collection.length === 0) {
+            return [JSON.stringify(collection)];
+        }
+        const batches = chunkItems<unknown>(collection, MAX_CHUNK_RECORD_COUNT).map(
+            (records, batchIndex) => {
+                const previousBatch = batchesByName.get(name)?.[batchIndex];
+                return previousBatch && haveSameItems(previousBatch.records, records)
+                    ? previousBatch
+                    : { records, chunks: serializeRecords(records) };
+            },
+        );
+        batchesByName.set(name, batches);
+        return batches.flatMap(({ chunks }) => chunks);
+    };
 }
 
 function serializeRecords(records: unknown[]): string[] {
-    if (records.length <= MAX_CHUNK_RECORD_COUNT) {
-        const json = JSON.stringify(records);
-        if (json.length <= MAX_CHUNK_LENGTH) {
-            return [json];
-        }
-        if (records.length === 1) {
-            throw new Error(`Record exceeds MAX_CHUNK_LENGTH: length=${json.length}`);
-        }
+    const json = JSON.stringify(records);
+    if (json.length <= MAX_CHUNK_LENGTH) {
+        return [json];
+    }
+    if (records.length === 1) {
+        throw new Error(`Record exceeds MAX_CHUNK_LENGTH: length=${json.length}`);
     }
     const middleIndex = Math.ceil(records.length / 2);
     return [records.slice(0, middleIndex), records.slice(middleIndex)].flatMap(serializeRecords);

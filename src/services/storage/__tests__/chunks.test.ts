@@ -1,10 +1,34 @@
-import { MAX_CHUNK_LENGTH, serializeChunks } from '../chunks';
+import * as fc from 'fast-check';
+import { createRange } from '../../../utils/arrays';
+import { createChunkSerializer, MAX_CHUNK_LENGTH } from '../chunks';
+
+function serializeChunks(collection: unknown) {
+    return createChunkSerializer()('runs', collection);
+}
 
 function createRecordPair(jsonLength: number) {
     return ['x'.repeat(jsonLength - '["","y"]'.length), 'y'];
 }
 
-describe('serializeChunks', () => {
+describe('createChunkSerializer', () => {
+    it('serializes the current records after any sequence of edits', () => {
+        const editArbitrary = fc.record({
+            index: fc.nat(1_010),
+            removedCount: fc.nat(1),
+            addedRecords: fc.array(fc.record({ id: fc.string() }), { maxLength: 1 }),
+        });
+        const property = fc.property(fc.array(editArbitrary), (edits) => {
+            const serializeCollection = createChunkSerializer();
+            const records = createRange(1, 1_000).map((index) => ({ id: String(index) }));
+            for (const { index, removedCount, addedRecords } of edits) {
+                records.splice(index, removedCount, ...addedRecords);
+                const chunks = serializeCollection('runs', [...records]);
+                expect(chunks.flatMap((chunk) => JSON.parse(chunk))).toEqual(records);
+            }
+        });
+        fc.assert(property, { seed: 1, numRuns: 30 });
+    });
+
     it.each([
         [[], '[]'],
         [null, 'null'],
