@@ -20,8 +20,28 @@ export function Dialog({
     onClose,
 }: DialogProps): ReactElement {
     const styles = useStyles();
+    const buttons = (
+        <>
+            {actions.map(({ label, variant, onPress }) => (
+                <Button
+                    key={label}
+                    label={label}
+                    variant={variant}
+                    onPress={() => {
+                        onClose();
+                        onPress();
+                    }}
+                />
+            ))}
+            {actions.length > 0 ? (
+                <TextButton label={dismissLabel} color="textMuted" onPress={onClose} />
+            ) : (
+                <Button label={dismissLabel} variant="secondary" onPress={onClose} />
+            )}
+        </>
+    );
     return (
-        <DialogFrame role="alertdialog" label={title} onDismiss={onClose}>
+        <DialogFrame role="alertdialog" label={title} onDismiss={onClose} footer={buttons}>
             <AppText role="heading" variant="heading">
                 {title}
             </AppText>
@@ -35,24 +55,6 @@ export function Dialog({
                     ))}
                 </View>
             )}
-            <View style={styles.actions}>
-                {actions.map(({ label, variant, onPress }) => (
-                    <Button
-                        key={label}
-                        label={label}
-                        variant={variant}
-                        onPress={() => {
-                            onClose();
-                            onPress();
-                        }}
-                    />
-                ))}
-                {actions.length > 0 ? (
-                    <TextButton label={dismissLabel} color="textMuted" onPress={onClose} />
-                ) : (
-                    <Button label={dismissLabel} variant="secondary" onPress={onClose} />
-                )}
-            </View>
         </DialogFrame>
     );
 }
@@ -65,5 +67,4 @@ const useStyles = defineStyles((palette) => ({
         backgroundColor: palette.background,
     },
     detail: { letterSpacing: 0.5 },
-    actions: { gap: SPACE.sm, marginTop: SPACE.sm },
 }));

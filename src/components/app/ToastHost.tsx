@@ -3,7 +3,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { hideToast, type ToastOptions } from '../../hooks/toasts';
-import { defineStyles, HEADER_HEIGHT, RADIUS, SCREEN_GUTTER, SPACE } from '../../theme';
+import {
+    defineStyles,
+    FontScaleLimitContext,
+    HEADER_HEIGHT,
+    LIMITED_FONT_SCALE,
+    RADIUS,
+    SCREEN_GUTTER,
+    SPACE,
+} from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -19,7 +27,11 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
     const insets = useSafeAreaInsets();
-    return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+    return (
+        <FontScaleLimitContext value={LIMITED_FONT_SCALE}>
+            <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />
+        </FontScaleLimitContext>
+    );
 }
 
 function ToastCard({ type, text1, isVisible, props }: ToastParams): ReactElement | null {
