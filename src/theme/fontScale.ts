@@ -5,7 +5,7 @@ import { clampNumber } from '../utils/decimal';
 /** The limit for text in a space of fixed size, and for text that is already large. */
 export const LIMITED_FONT_SCALE = 1.3;
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 const MAX_SCALED_FONT_SIZE = 36;
 
 /** Pinned bars lower the limit, so that they leave room for the content that scrolls. */
@@ -22,4 +22,8 @@ export function useMaxFontScale(fontSize: number): number {
 /** The factor that body text is scaled by. The system's own can exceed 3. */
 export function useFontScale(): number {
     return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
+export function useIsLargeText(): boolean {
+    return useFontScale() > LIMITED_FONT_SCALE;
 }

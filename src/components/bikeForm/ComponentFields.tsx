@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BikeForm } from '../../hooks/useBikeForm';
 import { usePrefs } from '../../hooks/useCollections';
 import { END_LABELS, END_POSITIONS, type BikeEnd } from '../../models/component';
-import { END_COLORS, SPACE } from '../../theme';
+import { END_COLORS, SPACE, useIsLargeText } from '../../theme';
 import { DECIMAL_INPUT_PROPS } from '../common/AppTextInput';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
@@ -24,12 +24,13 @@ export function ComponentFields({ form, end }: { form: BikeForm; end: BikeEnd })
     const { control } = form;
     const { lengthUnit } = usePrefs();
     const { field: springType } = useController({ control, name: `${end}.springType` });
+    const isLargeText = useIsLargeText();
     const endLabel = END_LABELS[end];
     const lengthProps = {
         ...DECIMAL_INPUT_PROPS,
         control,
         suffix: lengthUnit,
-        style: layoutStyles.fill,
+        style: !isLargeText && layoutStyles.fill,
     };
     return (
         <Card style={styles.card}>
@@ -43,7 +44,7 @@ export function ComponentFields({ form, end }: { form: BikeForm; end: BikeEnd })
                 autoCorrect={false}
                 returnKeyType="done"
             />
-            <View style={layoutStyles.columns}>
+            <View style={isLargeText ? styles.stackedFields : layoutStyles.columns}>
                 <FormTextField
                     {...lengthProps}
                     name={`${end}.travelMm`}
@@ -68,4 +69,4 @@ export function ComponentFields({ form, end }: { form: BikeForm; end: BikeEnd })
     );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACE.md } });
+const styles = StyleSheet.create({ card: { gap: SPACE.md }, stackedFields: { gap: SPACE.md } });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, usePalette, type ColorRole } from '../../theme';
+import { SPACE, useIsLargeText, usePalette, type ColorRole } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -31,9 +31,17 @@ export function ListRow({
     trailing,
 }: ListRowProps): ReactElement {
     const palette = usePalette();
+    const isLargeText = useIsLargeText();
     return (
-        <Card onPress={onPress} style={[styles.row, { backgroundColor: palette[backgroundColor] }]}>
-            <IconTile icon={icon} color={iconColor} />
+        <Card
+            onPress={onPress}
+            style={[
+                styles.row,
+                isLargeText && styles.largeTextRow,
+                { backgroundColor: palette[backgroundColor] },
+            ]}
+        >
+            {!isLargeText && <IconTile icon={icon} color={iconColor} />}
             <View style={layoutStyles.fill}>
                 <AppText variant="bodyStrong" color={titleColor}>
                     {title}
@@ -57,4 +65,5 @@ const styles = StyleSheet.create({
         gap: SPACE.md,
         padding: SPACE.md,
     },
+    largeTextRow: { paddingLeft: SPACE.lg },
 });

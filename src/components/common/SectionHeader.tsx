@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH_TARGET } from '../../theme';
+import { SPACE, TOUCH_TARGET, useIsLargeText } from '../../theme';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 
@@ -9,13 +9,12 @@ interface SectionHeaderProps {
     action?: ReactNode;
 }
 
-export function SectionHeader({
-    title,
-
-    action,
-}: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
-        <View style={[layoutStyles.spreadRow, styles.header]}>
+        <View
+            style={[layoutStyles.spreadRow, styles.header, isLargeText && styles.largeTextHeader]}
+        >
             <AppText
                 role="heading"
                 variant="overline"
@@ -37,4 +36,5 @@ const styles = StyleSheet.create({
         marginTop: -SPACE.xs,
         marginBottom: -SPACE.md,
     },
+    largeTextHeader: { marginTop: SPACE.sm, marginBottom: -SPACE.xs },
 });

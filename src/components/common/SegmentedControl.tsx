@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { defineStyles, RADIUS, SPACE } from '../../theme';
+import { defineStyles, RADIUS, SPACE, useIsLargeText } from '../../theme';
 import { AppText } from './AppText';
 import type { SingleChoiceProps } from './singleChoice';
 import { Touchable } from './Touchable';
@@ -18,6 +18,7 @@ export function SegmentedControl<Value extends string>({
     hasEqualWidths,
 }: SegmentedControlProps<Value>): ReactElement {
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
     return (
         <View role="radiogroup" aria-label={label} style={styles.track}>
             {options.map((option) => {
@@ -33,6 +34,7 @@ export function SegmentedControl<Value extends string>({
                         onPress={() => onChange(option.value)}
                         style={[
                             styles.segment,
+                            isLargeText && styles.largeTextSegment,
                             hasEqualWidths && styles.equalSegment,
                             isSelected && styles.selectedSegment,
                         ]}
@@ -63,11 +65,13 @@ const useStyles = defineStyles((palette) => ({
     },
     segment: {
         flexGrow: 1,
+        minWidth: 60,
         maxWidth: '100%',
         justifyContent: 'center',
         paddingHorizontal: SPACE.lg,
         borderRadius: RADIUS.sheet,
     },
+    largeTextSegment: { paddingHorizontal: SPACE.sm },
     equalSegment: { flexBasis: 0, paddingHorizontal: SPACE.xs },
     selectedSegment: { backgroundColor: palette.accent },
 }));

@@ -6,6 +6,7 @@ import {
     RADIUS,
     SPACE,
     TOUCH_TARGET,
+    useFontScale,
     usePalette,
     type ColorRole,
 } from '../../theme';
@@ -13,6 +14,8 @@ import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
 import { LabeledControl } from './LabeledControl';
+
+const MULTILINE_MIN_HEIGHT = 96;
 
 export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
     /** The visible label, and the accessibility label unless `aria-label` is given. */
@@ -36,6 +39,7 @@ export function TextField({
     ...inputProps
 }: TextFieldProps): ReactElement {
     const styles = useStyles();
+    const fontScale = useFontScale();
     const palette = usePalette();
     const [isFocused, setIsFocused] = useState(false);
     return (
@@ -58,7 +62,10 @@ export function TextField({
                     style={[
                         styles.input,
                         inputProps.variant === 'heading' && styles.largeInput,
-                        inputProps.multiline && styles.multilineInput,
+                        inputProps.multiline && [
+                            styles.multilineInput,
+                            { minHeight: MULTILINE_MIN_HEIGHT * fontScale },
+                        ],
                     ]}
                     {...inputProps}
                 />
@@ -91,7 +98,6 @@ const useStyles = defineStyles((palette) => ({
     input: { flex: 1, minHeight: TOUCH_TARGET.regular, paddingLeft: SPACE.md },
     largeInput: { minHeight: TOUCH_TARGET.large },
     multilineInput: {
-        minHeight: 96,
         maxHeight: 240,
         paddingTop: SPACE.md,
         paddingBottom: SPACE.md,

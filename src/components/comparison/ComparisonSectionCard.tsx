@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ComparisonCell, ComparisonSection } from '../../models/comparison';
 import { FLAGGED_VALUE_NOTE } from '../../models/setupFields';
-import { defineStyles, END_COLORS, LIMITED_FONT_SCALE, RADIUS, SPACE } from '../../theme';
+import { defineStyles, END_COLORS, RADIUS, SPACE } from '../../theme';
 import { joinParts } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -52,12 +52,7 @@ function ValueCell({ text, isDifferent, isFlagged }: ComparisonCell): ReactEleme
     return (
         <View style={[styles.cell, isDifferent && styles.differentCell]}>
             {isFlagged && <Icon name={FLAGGED_VALUE_ICON} color="warning" size={14} />}
-            <AppText
-                variant="label"
-                color={isDifferent ? 'accentText' : 'text'}
-                isNumeric
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            >
+            <AppText variant="label" color={isDifferent ? 'accentText' : 'text'} isNumeric>
                 {text}
             </AppText>
         </View>

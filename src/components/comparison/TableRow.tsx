@@ -1,10 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CARD_CONTENT_INSET, useFontScale } from '../../theme';
+import {
+    CARD_CONTENT_INSET,
+    FontScaleLimitContext,
+    LIMITED_FONT_SCALE,
+    MAX_FONT_SCALE,
+    useFontScale,
+} from '../../theme';
+import { clampNumber } from '../../utils/decimal';
 import { AppText } from '../common/AppText';
 import { layoutStyles } from '../common/layoutStyles';
 
-const LABEL_WIDTH = 96;
+const LABEL_WIDTH = 92;
 const MIN_CELL_WIDTH = 54;
 
 interface TableRowProps {
@@ -18,8 +25,13 @@ interface TableRowProps {
 export function TableRow({ label, cells, summary }: TableRowProps): ReactElement {
     const { width } = useWindowDimensions();
     const fontScale = useFontScale();
-    const isInline =
-        (LABEL_WIDTH + cells.length * MIN_CELL_WIDTH) * fontScale <= width - 2 * CARD_CONTENT_INSET;
+    const rowWidth = width - 2 * CARD_CONTENT_INSET;
+    const isInline = (LABEL_WIDTH + cells.length * MIN_CELL_WIDTH) * fontScale <= rowWidth;
+    const maxCellFontScale = clampNumber(
+        rowWidth / (cells.length * MIN_CELL_WIDTH),
+        LIMITED_FONT_SCALE,
+        MAX_FONT_SCALE,
+    );
     return (
         <View accessible role="group" aria-label={summary} style={isInline && styles.row}>
             <View style={isInline && { width: LABEL_WIDTH * fontScale }}>
@@ -32,7 +44,9 @@ export function TableRow({ label, cells, summary }: TableRowProps): ReactElement
             <View style={[styles.row, isInline && layoutStyles.fill]}>
                 {cells.map((cell, columnIndex) => (
                     <View key={columnIndex} style={styles.cell}>
-                        {cell}
+                        <FontScaleLimitContext value={maxCellFontScale}>
+                            {cell}
+                        </FontScaleLimitContext>
                     </View>
                 ))}
             </View>

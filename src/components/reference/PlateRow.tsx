@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plate } from '../../models/plate';
-import { LIMITED_FONT_SCALE, SPACE, useFontScale } from '../../theme';
+import { SPACE, useIsLargeText } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -14,10 +14,13 @@ interface PlateRowProps {
 }
 
 export const PlateRow = memo(function PlateRow({ plate, onOpen }: PlateRowProps): ReactElement {
-    const fontScale = useFontScale();
+    const isLargeText = useIsLargeText();
     return (
-        <Card onPress={() => onOpen(plate.id)} style={styles.row}>
-            {fontScale <= LIMITED_FONT_SCALE && <PlateImage plate={plate} isThumbnail />}
+        <Card
+            onPress={() => onOpen(plate.id)}
+            style={[styles.row, isLargeText && styles.largeTextRow]}
+        >
+            {!isLargeText && <PlateImage plate={plate} isThumbnail />}
             <View style={layoutStyles.fill}>
                 <AppText variant="caption" color="textMuted">{`Plate ${plate.id}`}</AppText>
                 <AppText variant="bodyStrong">{plate.title}</AppText>
@@ -29,4 +32,5 @@ export const PlateRow = memo(function PlateRow({ plate, onOpen }: PlateRowProps)
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.sm },
+    largeTextRow: { padding: SPACE.md, paddingLeft: SPACE.lg },
 });

@@ -39,7 +39,7 @@ export function NewestRunCard({
                         {run.impression}
                     </AppText>
                 ) : null}
-                <Touchable onPress={onOpen} style={layoutStyles.row}>
+                <Touchable onPress={onOpen} style={[layoutStyles.row, styles.link]}>
                     <AppText variant="label" color="accentText" style={layoutStyles.fill}>
                         All ratings, notes and photo
                     </AppText>
@@ -50,4 +50,7 @@ export function NewestRunCard({
     );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: SPACE.xs } });
+const styles = StyleSheet.create({
+    card: { paddingBottom: SPACE.xs },
+    link: { paddingVertical: SPACE.sm },
+});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRunRatings } from '../../hooks/useRunRatings';
 import { RATING_KEYS, RATING_LABELS } from '../../models/ratings';
 import type { Run } from '../../models/run';
-import { TOUCH_TARGET } from '../../theme';
+import { SPACE, TOUCH_TARGET, useIsLargeText } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
@@ -13,8 +13,9 @@ import { RatingScale } from './RatingScale';
 
 export function RatingsCard({ run }: { run: Run }): ReactElement {
     const { ratings, saveRating } = useRunRatings(run);
+    const isLargeText = useIsLargeText();
     return (
-        <Card style={styles.card}>
+        <Card style={isLargeText ? styles.largeTextCard : styles.card}>
             <CardHeader title="Ratings" detail={ratings ? 'Saved as you tap' : 'Not rated'} />
             {RATING_KEYS.map((key) => {
                 const rating = ratings?.[key];
@@ -48,5 +49,6 @@ export function RatingsCard({ run }: { run: Run }): ReactElement {
 
 const styles = StyleSheet.create({
     card: { gap: 0 },
+    largeTextCard: { gap: SPACE.md },
     labelRow: { minHeight: TOUCH_TARGET.regular },
 });

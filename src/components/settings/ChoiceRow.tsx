@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../theme';
+import { SPACE, useIsLargeText } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
@@ -17,10 +17,11 @@ export function ChoiceRow<Value extends string>({
     icon,
     ...choiceProps
 }: ChoiceRowProps<Value>): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
-        <Card style={[layoutStyles.wrappingRow, styles.row]}>
-            <View style={styles.title}>
-                <IconTile icon={icon} />
+        <Card style={[layoutStyles.wrappingRow, styles.row, isLargeText && styles.largeTextRow]}>
+            <View style={[styles.title, isLargeText && styles.largeTextTitle]}>
+                {!isLargeText && <IconTile icon={icon} />}
                 <AppText variant="bodyStrong" aria-hidden>
                     {choiceProps.label}
                 </AppText>
@@ -36,6 +37,7 @@ export function ChoiceRow<Value extends string>({
 // The title's minWidth makes rows with short and long labels wrap at about the same screen width.
 const styles = StyleSheet.create({
     row: { padding: SPACE.md, paddingVertical: SPACE.sm },
+    largeTextRow: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
     title: {
         minWidth: 160,
         flexGrow: 100,
@@ -43,5 +45,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACE.md,
     },
+    largeTextTitle: { width: '100%' },
     control: { flexGrow: 1, maxWidth: '100%' },
 });

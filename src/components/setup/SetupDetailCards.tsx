@@ -8,7 +8,7 @@ import {
     hasFlaggedValue,
     type SetupField,
 } from '../../models/setupFields';
-import { END_COLORS, SPACE } from '../../theme';
+import { END_COLORS, SPACE, useIsLargeText } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
@@ -53,12 +53,13 @@ export function SetupDetailCards({
 }
 
 function ValueRow({ field, value }: { field: SetupField; value: number | null }): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
         <View style={layoutStyles.row}>
-            <AppText variant="bodySmall" color="textMuted" style={layoutStyles.fill} aria-hidden>
+            <AppText variant="bodySmall" color="textMuted" style={styles.label} aria-hidden>
                 {field.label}
             </AppText>
-            {field.kind === 'clicks' && (
+            {field.kind === 'clicks' && !isLargeText && (
                 <View style={layoutStyles.fill}>
                     <ClickTrack field={field} value={value} />
                 </View>
@@ -74,6 +75,7 @@ function ValueRow({ field, value }: { field: SetupField; value: number | null })
 }
 
 const styles = StyleSheet.create({
+    label: { flex: 1.2 },
     value: {
         minWidth: 84,
         flexDirection: 'row',

@@ -16,12 +16,10 @@ import { layoutStyles } from '../common/layoutStyles';
 import { FlaggedValueNote } from './FlaggedValueNote';
 import { StepperButton } from './StepperButton';
 import { StepperLabels } from './StepperLabels';
-import { StepperValue, VALUE_OUTER_WIDTH } from './StepperValue';
+import { StepperValue, useValueOuterWidth } from './StepperValue';
 
 // A fixed basis keeps the buttons from moving when the baseline hint appears.
 const LABELS_BASIS = 108;
-// Yoga measures a row with a growing child at the full width, so an automatic basis always wraps.
-const STEPPER_BASIS = 2 * TOUCH_TARGET.large + VALUE_OUTER_WIDTH;
 
 interface StepperRowProps {
     field: SetupField;
@@ -33,6 +31,8 @@ interface StepperRowProps {
 export function StepperRow({ field, control, baseline, onLayout }: StepperRowProps): ReactElement {
     const styles = useStyles();
     const fontScale = useFontScale();
+    // Yoga measures a row with a growing child at full width, so an automatic basis always wraps.
+    const stepperBasis = 2 * TOUCH_TARGET.large + useValueOuterWidth();
     const { value, error } = control;
     const baselineValue = baseline && getFieldValue(baseline, field.key);
     const isChanged =
@@ -71,7 +71,7 @@ export function StepperRow({ field, control, baseline, onLayout }: StepperRowPro
                         baselineValue={isChanged ? baselineValue : undefined}
                     />
                 </View>
-                <View style={styles.stepper}>
+                <View style={[styles.stepper, { flexBasis: stepperBasis }]}>
                     <StepperButton
                         icon="remove"
                         label={`Decrease ${spokenName}`}
@@ -114,5 +114,5 @@ const useStyles = defineStyles((palette) => ({
     invalidRow: { borderColor: palette.danger },
     // The labels take the spare width of a shared line; a wrapped stepper fills its own line.
     labels: { flexGrow: 100, flexShrink: 1, gap: 2 },
-    stepper: { flexBasis: STEPPER_BASIS, flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+    stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
 }));

@@ -3,7 +3,16 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import type { FieldControl } from '../../hooks/useSetupEditor';
 import { formatFieldValue, formatValueCaption, type SetupField } from '../../models/setupFields';
 import { isTypedField } from '../../models/setupInput';
-import { defineStyles, RADIUS, SPACE, TOUCH_TARGET, type ColorRole } from '../../theme';
+import {
+    defineStyles,
+    LIMITED_FONT_SCALE,
+    RADIUS,
+    SPACE,
+    TOUCH_TARGET,
+    useFontScale,
+    type ColorRole,
+} from '../../theme';
+import { clampNumber } from '../../utils/decimal';
 import { capitalizeText, UNSET_TEXT } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { AppTextInput, DECIMAL_INPUT_PROPS } from '../common/AppTextInput';
@@ -23,6 +32,7 @@ export function StepperValue({
     color,
 }: StepperValueProps): ReactElement {
     const styles = useStyles();
+    const valueScale = useValueScale();
     const label = capitalizeText(spokenName);
     const caption = formatValueCaption(field);
     const valueText = formatFieldValue(field, control.value);
@@ -49,11 +59,17 @@ export function StepperValue({
                     aria-label={label}
                     variant={control.text.length > 3 ? 'heading' : 'title'}
                     color={color}
-                    maxFontSizeMultiplier={1}
+                    maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                     placeholder={UNSET_TEXT}
                     value={control.text}
                     onChangeText={control.setText}
-                    style={styles.input}
+                    style={[
+                        styles.input,
+                        {
+                            width: VALUE_WIDTH * valueScale,
+                            height: TOUCH_TARGET.regular * valueScale,
+                        },
+                    ]}
                 />
                 {captionText}
             </View>
@@ -77,7 +93,14 @@ export function StepperValue({
 
 const VALUE_WIDTH = 68;
 const VALUE_MARGIN = SPACE.xs;
-export const VALUE_OUTER_WIDTH = VALUE_WIDTH + 2 * VALUE_MARGIN;
+
+function useValueScale(): number {
+    return clampNumber(useFontScale(), 1, LIMITED_FONT_SCALE);
+}
+
+export function useValueOuterWidth(): number {
+    return VALUE_WIDTH * useValueScale() + 2 * VALUE_MARGIN;
+}
 
 const useStyles = defineStyles((palette) => ({
     value: {
@@ -87,12 +110,7 @@ const useStyles = defineStyles((palette) => ({
         marginHorizontal: VALUE_MARGIN,
     },
     emptyInput: { borderRadius: RADIUS.input, backgroundColor: palette.background },
-    input: {
-        width: VALUE_WIDTH,
-        height: TOUCH_TARGET.regular,
-        marginVertical: -4,
-        textAlign: 'center',
-    },
+    input: { marginVertical: -4, textAlign: 'center' },
     number: { marginVertical: -2 },
     caption: { marginBottom: SPACE.xs },
 }));
