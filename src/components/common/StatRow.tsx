@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../theme';
+import { SPACE, useIsNarrowScreen } from '../../theme';
 import { AppText } from './AppText';
 
 interface Stat {
@@ -9,11 +9,12 @@ interface Stat {
 }
 
 export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
+    const isNarrowScreen = useIsNarrowScreen();
     return (
         <View style={styles.row}>
             {stats.map(({ label, value }) => (
                 <View key={label} style={styles.stat}>
-                    <AppText variant="heading" isNumeric>
+                    <AppText variant={isNarrowScreen ? 'subheading' : 'heading'} isNumeric>
                         {value}
                     </AppText>
                     <AppText variant="caption" color="textMuted">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PLATE_IMAGES } from '../../data/plateImages.generated';
 import type { Plate } from '../../models/plate';
-import { defineStyles, PALETTE_BY_MODE, RADIUS } from '../../theme';
+import { defineStyles, PALETTE_BY_MODE, RADIUS, useIsNarrowScreen } from '../../theme';
 import { layoutStyles } from '../common/layoutStyles';
 
 export function PlateImage({
@@ -14,8 +14,12 @@ export function PlateImage({
     isThumbnail?: boolean;
 }): ReactElement {
     const styles = useStyles();
+    const thumbnailWidth = useIsNarrowScreen() ? 76 : 108;
     return (
-        <View aria-hidden={isThumbnail} style={[styles.frame, isThumbnail && styles.thumbnail]}>
+        <View
+            aria-hidden={isThumbnail}
+            style={[styles.frame, isThumbnail && [styles.thumbnail, { width: thumbnailWidth }]]}
+        >
             <Image
                 source={PLATE_IMAGES[plate.id]}
                 recyclingKey={plate.image}
@@ -38,5 +42,5 @@ const useStyles = defineStyles((palette) => ({
         borderRadius: RADIUS.card,
         backgroundColor: PALETTE_BY_MODE.dark.surface,
     },
-    thumbnail: { width: 108, borderRadius: RADIUS.input },
+    thumbnail: { borderRadius: RADIUS.input },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { END_POSITIONS, type BikeEnd } from '../../models/component';
 import { findSagDifference, formatSagDifference, type SagPercentages } from '../../models/sag';
-import { END_COLORS, TEXT_VARIANTS } from '../../theme';
+import { END_COLORS, TEXT_VARIANTS, useIsNarrowScreen } from '../../theme';
 import { UNSET_TEXT } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -43,14 +43,18 @@ export function SagResultCard({ hasRear, ...percentages }: SagResultCardProps): 
 }
 
 function EndPercentage({ end, sagPct }: { end: BikeEnd; sagPct: number | null }): ReactElement {
+    // Both ends must fit on one line: a wrap would move the input that is being edited.
+    const variant = useIsNarrowScreen() ? 'title' : 'display';
+    // A nested text's line height applies to the whole line on Android.
+    const { lineHeight } = TEXT_VARIANTS[variant];
     return (
         <View style={styles.end}>
             <AppText variant="overline" color={END_COLORS[end]}>
                 {END_POSITIONS[end]}
             </AppText>
-            <AppText variant="display" isNumeric>
+            <AppText variant={variant} isNumeric maxFontSizeMultiplier={1}>
                 {sagPct?.toFixed(1) ?? UNSET_TEXT}
-                <AppText variant="heading" style={styles.percentSign}>
+                <AppText variant="heading" maxFontSizeMultiplier={1} style={{ lineHeight }}>
                     {sagPct === null ? ' ' : '%'}
                 </AppText>
             </AppText>
@@ -60,6 +64,4 @@ function EndPercentage({ end, sagPct }: { end: BikeEnd; sagPct: number | null })
 
 const styles = StyleSheet.create({
     end: { minWidth: '46%', flexGrow: 1 },
-    // A nested text's line height applies to the whole line on Android.
-    percentSign: { lineHeight: TEXT_VARIANTS.display.lineHeight },
 });

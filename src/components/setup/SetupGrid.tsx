@@ -5,7 +5,13 @@ import { END_LABELS, listComponents, type BikeEnd } from '../../models/component
 import { getSetupFields, getSuspension } from '../../models/queries/bikeQueries';
 import { describeFormerParts, getFieldValue, type Setup } from '../../models/setup';
 import { hasFlaggedValue } from '../../models/setupFields';
-import { CARD_CONTENT_INSET, END_COLORS, SPACE, useFontScale } from '../../theme';
+import {
+    CARD_CONTENT_INSET,
+    END_COLORS,
+    SPACE,
+    useFontScale,
+    useIsNarrowScreen,
+} from '../../theme';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
 import { IconNote } from '../common/IconNote';
@@ -52,6 +58,7 @@ interface TableProps {
 }
 
 function EndRows({ ends, groups, setup }: TableProps): ReactElement {
+    const isNarrowScreen = useIsNarrowScreen();
     return (
         <>
             <View style={styles.row} aria-hidden>
@@ -73,7 +80,7 @@ function EndRows({ ends, groups, setup }: TableProps): ReactElement {
                     <Divider />
                     <View style={styles.row}>
                         <AppText
-                            variant="bodySmall"
+                            variant={isNarrowScreen ? 'caption' : 'bodySmall'}
                             color={END_COLORS[end]}
                             style={styles.endLabel}
                         >
