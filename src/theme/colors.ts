@@ -38,7 +38,7 @@ const LIGHT_PALETTE: Palette = {
     accentGradientEnd: '#F7A21B',
     accentForeground: '#1C1503',
     accentText: '#855200',
-    accentSurface: '#FFF0D6',
+    accentSurface: '#FFE7BC',
     accentBorder: '#D99A2B',
     front: '#855200',
     rear: '#086E62',
