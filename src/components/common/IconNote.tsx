@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { ColorRole } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { TEXT_VARIANTS, useFontScale, type ColorRole } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
@@ -12,12 +12,17 @@ interface IconNoteProps {
 }
 
 export function IconNote({ icon, text, color = 'textMuted' }: IconNoteProps): ReactElement {
+    const lineHeight = TEXT_VARIANTS.bodySmall.lineHeight * useFontScale();
     return (
         <View style={layoutStyles.row}>
-            <Icon name={icon} color={color} size={18} />
+            <View style={[styles.icon, { minHeight: lineHeight }]}>
+                <Icon name={icon} color={color} size={18} />
+            </View>
             <AppText variant="bodySmall" color={color} style={layoutStyles.fill}>
                 {text}
             </AppText>
         </View>
     );
 }
+
+const styles = StyleSheet.create({ icon: { alignSelf: 'flex-start', justifyContent: 'center' } });

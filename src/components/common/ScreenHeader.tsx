@@ -19,7 +19,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
     return (
         <View style={styles.header}>
             <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
-            <View style={layoutStyles.fill}>
+            <View style={[layoutStyles.fill, !children && styles.trailingTitles]}>
                 <AppText role="heading" variant="subheading" numberOfLines={1}>
                     {title}
                 </AppText>
@@ -51,6 +51,7 @@ export function HeaderTextButton({
 }
 
 const styles = StyleSheet.create({
+    trailingTitles: { paddingRight: SPACE.sm + 2 },
     textButton: { justifyContent: 'center', paddingHorizontal: SPACE.sm + 2 },
     header: {
         minHeight: HEADER_HEIGHT,

@@ -38,7 +38,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
             >
                 <BottomSheetScrollView>
                     <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>
-                        <View style={layoutStyles.row}>
+                        <View style={[layoutStyles.row, styles.header]}>
                             <View style={layoutStyles.fill}>
                                 <AppText role="heading" variant="heading">
                                     {title}
@@ -90,5 +90,6 @@ const useStyles = defineStyles((palette) => ({
         borderRadius: RADIUS.pill,
         backgroundColor: palette.border,
     },
+    header: { alignItems: 'flex-start' },
     content: { gap: SPACE.md, paddingHorizontal: SCREEN_GUTTER },
 }));

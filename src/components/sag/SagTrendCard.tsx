@@ -12,7 +12,7 @@ import { ChartCanvas } from '../common/ChartCanvas';
 import { ChartLabel } from '../common/ChartLabel';
 
 const MAX_READING_COUNT = 20;
-const PLOT = { left: 44, right: 6, top: 36, bottom: 136 };
+const PLOT = { left: 50, right: 6, top: 36, bottom: 136 };
 const CHART_HEIGHT = 164;
 const LEGEND_ITEM_WIDTH = 84;
 

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { SessionView } from '../../hooks/useSession';
 import { getRecord } from '../../models/records';
 import { describeChangeDirection, getEffectiveDifferences } from '../../models/setupChanges';
+import { SPACE } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
+import { Divider } from '../common/Divider';
 import { layoutStyles } from '../common/layoutStyles';
 import { ChangeTag } from '../setup/ChangeTag';
 
@@ -30,11 +32,16 @@ export function BaselineResetCard({ view }: { view: SessionView }): ReactElement
                     : `Run ${lastRun.index}, the last one, matches the current baseline. There is nothing to set back.`}
             </AppText>
             {differences.map((change) => (
-                <View key={change.field.key} style={layoutStyles.spreadRow}>
-                    <ChangeTag change={change} />
-                    <AppText variant="label">{describeChangeDirection(change)}</AppText>
-                </View>
+                <Fragment key={change.field.key}>
+                    <Divider />
+                    <View style={[layoutStyles.spreadRow, styles.change]}>
+                        <ChangeTag change={change} />
+                        <AppText variant="label">{describeChangeDirection(change)}</AppText>
+                    </View>
+                </Fragment>
             ))}
         </Card>
     );
 }
+
+const styles = StyleSheet.create({ change: { rowGap: SPACE.xs, columnGap: SPACE.sm } });

@@ -28,6 +28,7 @@ export function EventRow({ event, monthHeading, onPress }: EventRowProps): React
     const styles = useStyles();
     const { type, component, date, description } = event;
     const photoSource = usePhotoSource(event.photoUri);
+    const hasDetails = description !== '' || Boolean(photoSource);
     return (
         <>
             {monthHeading !== null && <SectionHeader title={monthHeading} />}
@@ -37,7 +38,7 @@ export function EventRow({ event, monthHeading, onPress }: EventRowProps): React
                         icon={EVENT_TYPE_ICONS[type]}
                         color={EVENT_COMPONENT_COLORS[component]}
                     />
-                    <View style={styles.connector} />
+                    {hasDetails && <View style={styles.connector} />}
                 </View>
                 <Card onPress={onPress} style={layoutStyles.fill}>
                     <View style={styles.text}>
