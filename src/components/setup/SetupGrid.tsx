@@ -124,7 +124,7 @@ function FieldRows({ ends, groups, setup }: TableProps): ReactElement {
                     <Divider />
                     <View style={styles.row}>
                         <AppText variant="bodySmall" color="textMuted" style={styles.fieldLabel}>
-                            {group.heading}
+                            {group.rowLabel}
                         </AppText>
                         {ends.map((end) => (
                             <Cell key={end} group={group} end={end} setup={setup} flex={1} />

@@ -2,6 +2,7 @@ import { getFieldValue, type SetupValues } from '../../models/setup';
 import {
     filterRecordedFields,
     filterVisibleFields,
+    formatFieldHeading,
     formatFieldValue,
     type SetupField,
 } from '../../models/setupFields';
@@ -14,7 +15,9 @@ const MIN_COLUMN_WIDTH = 32;
 
 /** The same field on each end that has it. */
 export interface FieldGroup {
+    /** Short enough for a column. */
     heading: string;
+    rowLabel: string;
     fields: SetupField[];
     /** The estimated width of the group as a table column, at font scale 1. */
     minWidth: number;
@@ -33,6 +36,7 @@ export function groupRecordedFields(
         .filter(([, fields]) => filterRecordedFields(fields, [values]).length > 0)
         .map(([heading, fields]) => ({
             heading,
+            rowLabel: fields[0] ? formatFieldHeading(fields[0]) : heading,
             fields,
             minWidth: Math.max(
                 MIN_COLUMN_WIDTH,
