@@ -13,6 +13,8 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
     testTimeout: 60_000,
+    // Without a limit a worker grows to about 2 GB, and can take too long to exit.
+    workerIdleMemoryLimit: '700MB',
     projects: PLATFORMS.map((platform) => ({
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
