@@ -1,4 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 type Name = string | RegExp;
 
@@ -22,7 +23,8 @@ export async function toggleSwitch(name: Name) {
 }
 
 export async function openTab(name: Name) {
-    await fireEventAsync.press(screen.getByLabelText(name));
+    const role = Platform.OS === 'ios' ? 'button' : 'tab';
+    await fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 export async function selectRuns(...runIndexes: number[]) {

@@ -4,7 +4,7 @@ import { getRecord, upsertRecord } from '../records';
 import { runSchema, type Run } from '../run';
 import { requireOpenSession } from './sessionOperations';
 
-export interface RatingInput {
+interface RatingInput {
     runId: string;
     key: RatingKey;
     /** `null` clears the rating. */
