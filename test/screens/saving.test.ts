@@ -82,16 +82,18 @@ describe.each(FORMS)(
 );
 
 describe('rating', () => {
-    it('is selected before its write has finished', async () => {
+    it('is selected only after its commit resolves', async () => {
         const services = await openSession(createSessionFixture({}));
-        let finishWrite = () => {};
-        services.repository.commitChanges = () => new Promise((resolve) => (finishWrite = resolve));
+        let resolveCommit = () => {};
+        services.repository.commitChanges = () =>
+            new Promise((resolve) => (resolveCommit = resolve));
         await selectOption('Overall 4 of 5');
+        expect(screen.getByLabelText('Overall 4 of 5')).not.toBeChecked();
+        await act(async () => resolveCommit());
         expect(screen.getByLabelText('Overall 4 of 5')).toBeChecked();
-        await act(async () => finishWrite());
     });
 
-    it('is deselected if its write fails', async () => {
+    it('is not selected if its commit fails', async () => {
         const services = await openSession(createSessionFixture({}));
         services.repository.shouldFailWrites = true;
         await selectOption('Overall 4 of 5');

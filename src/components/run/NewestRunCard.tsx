@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useRunRatings } from '../../hooks/useRunRatings';
+import { useSaveRating } from '../../hooks/useSaveRating';
 import type { RunDetails } from '../../models/queries/runQueries';
 import { ANIMATION_DURATION_MS, SPACE } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -21,7 +21,7 @@ export function NewestRunCard({
     onOpen: () => void;
 }): ReactElement {
     const { run } = details;
-    const { ratings, saveRating } = useRunRatings(run);
+    const saveRating = useSaveRating(run.id);
     return (
         <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)}>
             <Card isHighlighted style={styles.card}>
@@ -31,7 +31,7 @@ export function NewestRunCard({
                 </AppText>
                 <RatingScale
                     ratingKey="overall"
-                    value={ratings?.overall}
+                    value={run.ratings?.overall}
                     onChange={(value) => saveRating('overall', value)}
                 />
                 {run.impression ? (

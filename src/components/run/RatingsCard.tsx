@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRunRatings } from '../../hooks/useRunRatings';
+import { useSaveRating } from '../../hooks/useSaveRating';
 import { RATING_KEYS, RATING_LABELS } from '../../models/ratings';
 import type { Run } from '../../models/run';
 import { SPACE, TOUCH_TARGET, useIsLargeText } from '../../theme';
@@ -12,7 +12,8 @@ import { TextButton } from '../common/TextButton';
 import { RatingScale } from './RatingScale';
 
 export function RatingsCard({ run }: { run: Run }): ReactElement {
-    const { ratings, saveRating } = useRunRatings(run);
+    const { ratings } = run;
+    const saveRating = useSaveRating(run.id);
     const isLargeText = useIsLargeText();
     return (
         <Card style={isLargeText ? styles.largeTextCard : styles.card}>
