@@ -49,6 +49,13 @@ async function stubPhotoSize(page: Page, sizeBytes: number) {
 export const SETTINGS_SCENES: Scene[] = [
     { name: 'settings', navigate: (page) => openTab(page, 'Settings') },
     { name: 'settings-about', navigate: (page) => pressSettingsRow(page, 'About') },
+    {
+        name: 'settings-license',
+        navigate: async (page) => {
+            await pressSettingsRow(page, 'About');
+            await pressButtons(page, /^Plus Jakarta Sans/);
+        },
+    },
     { name: 'settings-delete-all', navigate: (page) => pressSettingsRow(page, 'Delete all data') },
     {
         name: 'backup-progress',

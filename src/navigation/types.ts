@@ -2,6 +2,7 @@ import type {
     NativeStackNavigationProp,
     NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { LicensedAsset } from '../data/assetLicenses';
 
 type PlateRoutes = {
     Plate: { plateId: number };
@@ -35,6 +36,7 @@ export type ReferenceRoutes = PlateRoutes & {
 export type SettingsRoutes = {
     Settings: undefined;
     About: undefined;
+    License: { asset: LicensedAsset };
 };
 
 export type TabRoutes = {
@@ -54,4 +56,7 @@ export type ReferenceScreenProps = NativeStackScreenProps<ReferenceRoutes, 'Refe
 
 export type PlateScreenProps = NativeStackScreenProps<PlateRoutes, 'Plate'>;
 
-export type SettingsScreenProps = NativeStackScreenProps<SettingsRoutes, 'Settings'>;
+export type SettingsScreenProps<Name extends keyof SettingsRoutes> = NativeStackScreenProps<
+    SettingsRoutes,
+    Name
+>;

@@ -9,7 +9,9 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SectionHeader } from '../components/common/SectionHeader';
+import { ASSET_LICENSES } from '../data/assetLicenses';
 import { DISCLAIMER } from '../models/disclaimer';
+import type { SettingsScreenProps } from '../navigation/types';
 import { SPACE } from '../theme';
 
 // plugins/withAndroidBackupRules.js and app.json determine what each system backs up.
@@ -18,7 +20,7 @@ const SYSTEM_BACKUP_NOTE =
         ? 'If it is on, Android’s cloud backup includes your records but not your photos.'
         : 'If it is on, your iCloud or computer backup includes your records and photos.';
 
-export function AboutScreen(): ReactElement {
+export function AboutScreen({ navigation }: SettingsScreenProps<'About'>): ReactElement {
     const { name, version } = appConfig.expo;
     return (
         <ScreenLayout header={<ScreenHeader title="About" />}>
@@ -53,13 +55,15 @@ export function AboutScreen(): ReactElement {
                 <SectionHeader title="Licences" />
                 <ListRow
                     icon="text-fields"
-                    title="Plus Jakarta Sans"
-                    subtitle="© 2020 The Plus Jakarta Sans Project Authors. SIL Open Font License 1.1."
+                    title={ASSET_LICENSES.font.assetName}
+                    subtitle={ASSET_LICENSES.font.license.name}
+                    onPress={() => navigation.navigate('License', { asset: 'font' })}
                 />
                 <ListRow
                     icon="interests"
-                    title="Material Icons"
-                    subtitle="© Google. Apache License 2.0."
+                    title={ASSET_LICENSES.icons.assetName}
+                    subtitle={ASSET_LICENSES.icons.license.name}
+                    onPress={() => navigation.navigate('License', { asset: 'icons' })}
                 />
             </ScrollContent>
         </ScreenLayout>

@@ -10,7 +10,7 @@ import { useBackupImport } from '../hooks/useBackupImport';
 import { useDeleteAllData } from '../hooks/useDeleteAllData';
 import type { SettingsScreenProps } from '../navigation/types';
 
-export function SettingsScreen({ navigation }: SettingsScreenProps): ReactElement {
+export function SettingsScreen({ navigation }: SettingsScreenProps<'Settings'>): ReactElement {
     const exportBackup = useBackupExport();
     const importBackup = useBackupImport();
     const requestDeleteAll = useDeleteAllData();

@@ -23,6 +23,15 @@ describe('About', () => {
         await pressButtons('About');
         expect(screen.getByText(expectedText)).toBeOnTheScreen();
     });
+
+    it.each([
+        ['Plus Jakarta Sans', /THE FONT SOFTWARE IS PROVIDED/],
+        ['Material Icons', /END OF TERMS AND CONDITIONS/],
+    ])('opens the full licence text of %s', async (assetName, expectedText) => {
+        await openSettings();
+        await pressButtons('About', assetName);
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
 });
 
 describe('Delete all data', () => {
