@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import type { RunDetails } from '../../models/queries/runQueries';
-import { isMultiChange, ONE_CHANGE_FROM_BASELINE_NOTE } from '../../models/run';
+import { listRunTags, type RunTag } from '../../models/runTags';
 import { Tag } from '../common/Tag';
 import { ChangeTag } from '../setup/ChangeTag';
 
+function renderTag(tag: RunTag): ReactElement {
+    switch (tag.kind) {
+        case 'change':
+            return <ChangeTag key={tag.change.field.key} change={tag.change} />;
+        case 'warning':
+            return <Tag key={tag.label} label={tag.label} tone="warning" icon="warning" />;
+        case 'note':
+            return <Tag key={tag.label} label={tag.label} />;
+    }
+}
+
 export function RunTags({ details }: { details: RunDetails }): ReactElement {
-    const { run, changes, unchangedLabel, isOneChangeFromBaseline } = details;
-    return (
-        <>
-            {changes.length === 0 && <Tag label={unchangedLabel} />}
-            {changes.map((change) => (
-                <ChangeTag key={change.field.key} change={change} />
-            ))}
-            {isMultiChange(run) && <Tag label="Multi-change" tone="warning" icon="warning" />}
-            {isOneChangeFromBaseline && <Tag label={ONE_CHANGE_FROM_BASELINE_NOTE} />}
-        </>
-    );
+    return <>{listRunTags(details).map(renderTag)}</>;
 }

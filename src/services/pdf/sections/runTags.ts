@@ -1,5 +1,5 @@
 import type { RunDetails } from '../../../models/queries/runQueries';
-import { isMultiChange, ONE_CHANGE_FROM_BASELINE_NOTE } from '../../../models/run';
+import { listRunTags, type RunTag } from '../../../models/runTags';
 import { formatChangeLabel, isChangeFlagged } from '../../../models/setupChanges';
 import { renderHtml } from '../layout/html';
 import { createSpacer, createText, joinNodes, type LayoutNode } from '../layout/nodes';
@@ -22,17 +22,12 @@ interface Tag {
     color: keyof typeof TAG_STYLES;
 }
 
-function listRunTags({ run, changes, unchangedLabel, isOneChangeFromBaseline }: RunDetails): Tag[] {
-    const tags: (Tag | false)[] = [
-        changes.length === 0 && { label: unchangedLabel, color: 'textMuted' },
-        ...changes.map<Tag>((change) => ({
-            label: markFlaggedText(formatChangeLabel(change), isChangeFlagged(change)),
-            color: 'accentText',
-        })),
-        isMultiChange(run) && { label: 'Multi-change', color: 'warning' },
-        isOneChangeFromBaseline && { label: ONE_CHANGE_FROM_BASELINE_NOTE, color: 'textMuted' },
-    ];
-    return tags.filter((tag) => tag !== false);
+function formatTag(tag: RunTag): Tag {
+    if (tag.kind === 'change') {
+        const label = markFlaggedText(formatChangeLabel(tag.change), isChangeFlagged(tag.change));
+        return { label, color: 'accentText' };
+    }
+    return { label: tag.label, color: tag.kind === 'warning' ? 'warning' : 'textMuted' };
 }
 
 function wrapTags(tags: Tag[], maxWidth: number): Tag[][] {
@@ -73,7 +68,7 @@ function createTagRow(tags: Tag[]): LayoutNode {
 /** The run's change labels and its multi-change tag. */
 export function createRunTags(details: RunDetails): LayoutNode {
     return (width) => {
-        const rows = wrapTags(listRunTags(details), width).map(createTagRow);
+        const rows = wrapTags(listRunTags(details).map(formatTag), width).map(createTagRow);
         return joinNodes(rows, createSpacer(4))(width);
     };
 }
