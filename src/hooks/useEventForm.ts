@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useForm, type Control } from 'react-hook-form';
 import { findRecord } from '../models/records';
 import { createEventSpec, eventSpecSchema, type EventSpec } from '../models/serviceEvent';
 import type { GarageRoutes } from '../navigation/types';
-import { hideToast, showErrorToast } from './toasts';
 import { useActions, useServices } from './useAppContext';
 import { useCollections } from './useCollections';
 import { useConfirmedDelete } from './useConfirmedDelete';
 import { useDiscardGuard } from './useDiscardGuard';
-import { PHOTO_FAILURE_MESSAGE, usePhotoPicker, type PhotoEditor } from './usePhotoPicker';
-import { usePhotoSource } from './usePhotoSource';
+import { useEventPhoto } from './useEventPhoto';
+import type { PhotoEditor } from './usePhotoPicker';
 import { useSubmit } from './useSubmit';
 
 interface EventForm {
@@ -30,15 +29,12 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
     const [eventId] = useState(() => params.eventId ?? generateId());
     const storedEvent = findRecord(useCollections().serviceEvents, eventId);
     const [initialEvent] = useState(storedEvent);
-    const [pickedUri, setPickedUri] = useState<string | null>(null);
 
     const { control, formState, getValues, handleSubmit } = useForm<EventSpec>({
         mode: 'onChange',
         resolver: zodResolver(eventSpecSchema),
         defaultValues: initialEvent ?? createEventSpec(clock.getCurrentTime()),
     });
-    const { field: photoField } = useController({ control, name: 'photoUri' });
-    const storedSource = usePhotoSource(photoField.value);
     const canSave = Object.keys(formState.errors).length === 0;
     const commitEvent = (spec: EventSpec): Promise<void> =>
         actions.saveEvent({ ...spec, eventId, bikeId: params.bikeId });
@@ -51,42 +47,27 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
         return canSave;
     }
 
-    const pickPhoto = usePhotoPicker({ saveEdits: autosaveEdits, onPick: setPickedUri });
+    const photoEditor = useEventPhoto({ eventId, control, saveEdits: autosaveEdits });
     const isAutosaved = storedEvent !== initialEvent;
     const { submitTask: revertAutosave } = useSubmit(() =>
         initialEvent ? commitEvent(initialEvent) : actions.deleteEvent(eventId),
     );
     const { allowExit } = useDiscardGuard(
-        formState.isDirty || pickedUri !== null || isAutosaved,
+        formState.isDirty || photoEditor.hasPickedPhoto || isAutosaved,
         isAutosaved ? revertAutosave : undefined,
     );
 
-    // The form closes after a failed copy too, and useSubmit would take its toast with it.
-    async function attachPhoto(sourceUri: string): Promise<void> {
-        hideToast();
-        await actions.attachEventPhoto({ eventId, sourceUri }).catch(() => {
-            showErrorToast(PHOTO_FAILURE_MESSAGE, { onRetry: () => void attachPhoto(sourceUri) });
-        });
-    }
-
-    const { submitTask: saveEvent, isSubmitting } = useSubmit<[]>(
+    const { submitTask: saveEvent } = useSubmit<[]>(
         handleSubmit(async (spec) => {
             await commitEvent(spec);
             allowExit();
-            if (pickedUri !== null) {
-                await attachPhoto(pickedUri);
-            }
+            await photoEditor.attachPickedPhoto();
             // The rider may have gone back while the photo was being copied.
             if (navigation.isFocused()) {
                 navigation.goBack();
             }
         }),
     );
-
-    function removePhoto(): void {
-        setPickedUri(null);
-        photoField.onChange(null);
-    }
 
     function requestDelete(): void {
         confirmDelete({
@@ -100,11 +81,5 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
         });
     }
 
-    const photoEditor = {
-        source: pickedUri === null ? storedSource : { uri: pickedUri },
-        isSaving: isSubmitting && pickedUri !== null,
-        pickPhoto,
-        removePhoto,
-    };
     return { control, photoEditor, canSave, saveEvent, requestDelete };
 }
