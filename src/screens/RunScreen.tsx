@@ -15,9 +15,8 @@ import { RatingsCard } from '../components/run/RatingsCard';
 import { RunTags } from '../components/run/RunTags';
 import { ClosedSessionBanner } from '../components/session/ClosedSessionBanner';
 import { SetupDetailCards } from '../components/setup/SetupDetailCards';
-import { useActions } from '../hooks/useAppContext';
 import { useCollectionsWith } from '../hooks/useCollections';
-import { useConfirmedDelete } from '../hooks/useConfirmedDelete';
+import { useDeleteRun } from '../hooks/useDeleteRun';
 import { useImpressionForm } from '../hooks/useImpressionForm';
 import { usePromoteRun } from '../hooks/usePromoteRun';
 import { useRunPhoto } from '../hooks/useRunPhoto';
@@ -36,21 +35,10 @@ export function RunScreen({ navigation, route }: GarageScreenProps<'Run'>): Reac
     const impressionForm = useImpressionForm(run);
     const photoEditor = useRunPhoto(run, impressionForm);
     const { matchesBaseline, requestPromotion } = usePromoteRun(collections, details);
-    const { deleteRun } = useActions();
-    const confirmDelete = useConfirmedDelete();
-
-    function requestDelete(): void {
-        confirmDelete({
-            title: `Delete run ${run.index}?`,
-            message:
-                'Its setup, ratings, impression and photo will be removed. The other runs keep their numbers.',
-            onDelete: async () => {
-                await deleteRun(runId);
-                impressionForm.allowExit();
-                navigation.goBack();
-            },
-        });
-    }
+    const requestDelete = useDeleteRun(collections, run, () => {
+        impressionForm.allowExit();
+        navigation.goBack();
+    });
 
     return (
         <ScreenLayout

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { addHours } from 'date-fns/addHours';
 import { endSession } from '../../src/models/operations/sessionOperations';
 import { createSessionFixture } from '../fixtures/trailBikeFixtures';
 import {
@@ -30,6 +31,22 @@ describe('run screen', () => {
         expect(screen.queryByText('Run 2')).not.toBeOnTheScreen();
         expect(screen.getByText('Run 3')).toBeOnTheScreen();
         expect(screen.getByText('LSC F 8→12')).toBeOnTheScreen();
+    });
+
+    it('states that a delete closes a session with no other run in 24 hours', async () => {
+        const fixture = createSessionFixture({});
+        fixture.builder.now = addHours(fixture.builder.now, 20);
+        fixture.builder.addRun(fixture.sessionId);
+        const { clock } = await openNewestRun(fixture);
+        clock.advanceHours(24);
+        await pressButtons('Delete run');
+        expect(screen.getByText(/The session will close/)).toBeOnTheScreen();
+    });
+
+    it('states no session timeout if a recent run remains after a delete', async () => {
+        await openNewestRun(createSessionFixture({}, {}));
+        await pressButtons('Delete run');
+        expect(screen.getByText(/keep their numbers\.$/)).toBeOnTheScreen();
     });
 
     it('lists the differences from the baseline before a promotion', async () => {

@@ -2,8 +2,9 @@ import { groupItems, sortNewestFirst } from '../../utils/arrays';
 import { memoizeByReference } from '../../utils/memoize';
 import { formatNonZeroCounts } from '../../utils/text';
 import type { Collections } from '../collections';
+import { getRecord, removeRecord } from '../records';
 import type { Run } from '../run';
-import type { Session } from '../session';
+import { hasSessionTimedOut, type Session } from '../session';
 
 const groupSessionsByBike = memoizeByReference((sessions: Session[]) =>
     groupItems(
@@ -41,6 +42,17 @@ export function getSessionRuns({ runs }: Collections, sessionId: string): Run[] 
 
 export function getNextRunIndex(collections: Collections, sessionId: string): number {
     return (getSessionRuns(collections, sessionId).at(-1)?.index ?? 0) + 1;
+}
+
+/** True if deleting `run` would close its session, whose timeout counts from the newest run. */
+export function isSessionTimedOutWithoutRun(
+    collections: Collections,
+    run: Run,
+    now: Date,
+): boolean {
+    const remainingRuns = removeRecord(getSessionRuns(collections, run.sessionId), run.id);
+    const session = getRecord(collections.sessions, run.sessionId);
+    return hasSessionTimedOut(session, remainingRuns.at(-1), now);
 }
 
 /** Newest first, at most `maxCount`. */
