@@ -5,8 +5,10 @@ import {
 } from '../../../../dev/sample/notebookBuilder';
 import { COIL_BIKE_SPEC, HARDTAIL_SPEC } from '../../../../dev/sample/sampleCollections';
 import { extractDocumentText } from '../../../../test/support/documentText';
+import { MAX_ADJUSTER_COUNT } from '../../../models/adjuster';
 import type { BikeSpec } from '../../../models/bike';
 import { updatePrefs } from '../../../models/operations/prefsOperations';
+import { createRange } from '../../../utils/arrays';
 import { createSetupCard } from '../setupCard';
 import {
     createContext,
@@ -112,21 +114,23 @@ describe('setup card of a run', () => {
         expect(getCardText(builder, getNewestSetupId(builder))).toContain('Not rated');
     });
 
-    it('fits eight adjusters, sag, ratings and short notes on one page', () => {
-        const { builder, bikeId, conditionId, saveFork } = createTrailNotebook();
-        const maxClicks = {
-            HSC: 8,
-            LSC: 16,
-            HSR: 8,
-            LSR: 16,
-            preload: 9,
-            HBO: 4,
-            Ramp: 9,
-            Lock: 3,
-        };
-        saveFork(createComponentSpec({ model: 'Fox 36 GRIP2', travelMm: 150 }, maxClicks));
-        builder.addRun(builder.startSession(conditionId), {}, { overall: 4, impression: 'Calmer' });
-        builder.addSagReading(bikeId, 37.5, 18, getNewestSetupId(builder));
-        expect(getCardText(builder, getNewestSetupId(builder))).toContain('Page 1 of 1');
-    });
+    it.each(createRange(4, MAX_ADJUSTER_COUNT))(
+        'fits %i adjusters, sag, ratings and short notes on one page',
+        (adjusterCount) => {
+            const { builder, bikeId, conditionId, saveFork } = createTrailNotebook();
+            const customKeys = createRange(1, 7).map((dialNumber) => `Dial ${dialNumber}`);
+            const keys = ['HSC', 'LSC', 'HSR', 'LSR', 'preload', ...customKeys];
+            const maxClicks = Object.fromEntries(
+                keys.slice(0, adjusterCount).map((key) => [key, 16]),
+            );
+            saveFork(createComponentSpec({ model: 'Fox 36 GRIP2', travelMm: 150 }, maxClicks));
+            builder.addRun(
+                builder.startSession(conditionId),
+                {},
+                { overall: 4, impression: 'Calmer' },
+            );
+            builder.addSagReading(bikeId, 37.5, 18, getNewestSetupId(builder));
+            expect(getCardText(builder, getNewestSetupId(builder))).toContain('Page 1 of 1');
+        },
+    );
 });

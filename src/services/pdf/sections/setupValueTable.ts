@@ -23,6 +23,23 @@ const MAX_ROW_PADDING = 10;
 /** Leaves room on the first page for sag, ratings and short notes. */
 const TARGET_TABLE_HEIGHT = 290;
 
+interface RowStyle {
+    /** A compact row has a smaller value, and its click track beside its label. */
+    isCompact: boolean;
+    padding: number;
+}
+
+function getRowStyle(rowCount: number): RowStyle {
+    const spareHeight = TARGET_TABLE_HEIGHT / rowCount - TEXT_STYLES.value.lineHeight;
+    if (spareHeight < 0) {
+        return { isCompact: true, padding: 0 };
+    }
+    return {
+        isCompact: false,
+        padding: clampNumber(Math.floor(spareHeight / 2), 1, MAX_ROW_PADDING),
+    };
+}
+
 function createFieldLabel({ label, description }: SetupField): LayoutNode {
     const labelText = createText(label, 'label');
     if (estimateTextWidth(label, TEXT_STYLES.label) > SHORT_LABEL_WIDTH) {
@@ -35,16 +52,29 @@ function createFieldLabel({ label, description }: SetupField): LayoutNode {
     return createRow(columns, { gap: 0, align: 'center' });
 }
 
-function createFieldRow(field: SetupField, setup: Setup, padding: number): LayoutNode {
-    const isAdjuster = field.kind === 'clicks';
+function createAdjusterLabel(field: SetupField, setup: Setup, isCompact: boolean): LayoutNode {
     const clickCount = getFieldValue(setup, field.key) ?? 0;
-    const label = createStack([
-        createFieldLabel(field),
-        isAdjuster && createSegmentTrack(clickCount, field.maxValue, field.circuit ?? 'textMuted'),
-    ]);
+    const track = createSegmentTrack(clickCount, field.maxValue, field.circuit ?? 'textMuted');
+    if (!isCompact) {
+        return createStack([createFieldLabel(field), track]);
+    }
+    const columns = [{ content: createText(field.label, 'label') }, { content: track }];
+    return createRow(columns, { gap: 6, align: 'center' });
+}
+
+function createFieldRow(
+    field: SetupField,
+    setup: Setup,
+    { isCompact, padding }: RowStyle,
+): LayoutNode {
+    const isAdjuster = field.kind === 'clicks';
+    const label = isAdjuster
+        ? createAdjusterLabel(field, setup, isCompact)
+        : createFieldLabel(field);
+    const value = createFieldValue(field, setup, isCompact ? 'heading' : 'value', 'right');
     const columns = [
         { content: label },
-        { width: isAdjuster ? 60 : 104, content: createFieldValue(field, setup, 'value', 'right') },
+        { width: isAdjuster ? 60 : 104, content: value },
         { width: 32, content: createText(formatValueCaption(field), 'caption') },
     ];
     return createStack([createDivider(), createRow(columns, { gap: 6, padding, align: 'center' })]);
@@ -69,14 +99,13 @@ export function createSetupValueTable(collections: Collections, setup: Setup): L
     const fields = filterVisibleFields(getSetupFields(collections, setup.bikeId), [setup]);
     const fieldsByEnd = groupItems(fields, ({ end }) => end);
     const rowCount = Math.max(...[...fieldsByEnd.values()].map(({ length }) => length));
-    const spareRowHeight = TARGET_TABLE_HEIGHT / rowCount - TEXT_STYLES.value.lineHeight;
-    const padding = clampNumber(Math.floor(spareRowHeight / 2), 1, MAX_ROW_PADDING);
+    const rowStyle = getRowStyle(rowCount);
 
     return createComponentTable(
         components.map((component) => ({
             heading: createRecordedHeading(component, setup, collections.prefs.lengthUnit),
             cells: (fieldsByEnd.get(component.end) ?? []).map((field) =>
-                createFieldRow(field, setup, padding),
+                createFieldRow(field, setup, rowStyle),
             ),
         })),
     );
