@@ -21,3 +21,8 @@ export function joinParts(
 ): string {
     return parts.filter(Boolean).join(separator);
 }
+
+/** Replaces the space between a number and its unit with a no-break space. For display only. */
+export function preventUnitWrap(text: string): string {
+    return text.replace(/(\d) (psi|bar|mm|in|lb\/in)\b/g, '$1\u00A0$2');
+}

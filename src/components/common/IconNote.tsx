@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TEXT_VARIANTS, useFontScale, type ColorRole } from '../../theme';
+import { preventUnitWrap } from '../../utils/text';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
@@ -19,7 +20,7 @@ export function IconNote({ icon, text, color = 'textMuted' }: IconNoteProps): Re
                 <Icon name={icon} color={color} size={18} />
             </View>
             <AppText variant="bodySmall" color={color} style={layoutStyles.fill}>
-                {text}
+                {preventUnitWrap(text)}
             </AppText>
         </View>
     );

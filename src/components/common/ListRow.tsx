@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, useIsLargeText, usePalette, type ColorRole } from '../../theme';
+import { preventUnitWrap } from '../../utils/text';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -48,7 +49,7 @@ export function ListRow({
                 </AppText>
                 {subtitle ? (
                     <AppText variant="bodySmall" color="textMuted">
-                        {subtitle}
+                        {preventUnitWrap(subtitle)}
                     </AppText>
                 ) : null}
             </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, RADIUS, SPACE, type ColorRole } from '../../theme';
+import { preventUnitWrap } from '../../utils/text';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -30,7 +31,7 @@ export function Tag({ label, accessibilityLabel, tone = 'neutral', icon }: TagPr
                 aria-label={accessibilityLabel}
                 style={styles.label}
             >
-                {label}
+                {preventUnitWrap(label)}
             </AppText>
         </View>
     );
