@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-svg';
-import { FONT_FAMILY, TEXT_VARIANTS, usePalette, type ColorRole } from '../../theme';
+import {
+    FONT_FAMILY,
+    LIMITED_FONT_SCALE,
+    TEXT_VARIANTS,
+    useFontScale,
+    usePalette,
+    type ColorRole,
+} from '../../theme';
 
 interface ChartLabelProps {
     text: string;
@@ -23,14 +30,16 @@ export function ChartLabel({
     isBold,
 }: ChartLabelProps): ReactElement {
     const palette = usePalette();
+    // SVG text ignores the system font scale.
+    const fontScale = Math.min(useFontScale(), LIMITED_FONT_SCALE);
     return (
         <Text
             x={x}
-            y={y + CENTER_TO_BASELINE}
+            y={y + CENTER_TO_BASELINE * fontScale}
             textAnchor={anchor}
             fill={palette[color]}
             fontFamily={isBold ? FONT_FAMILY.extraBold : FONT_FAMILY.medium}
-            fontSize={TEXT_VARIANTS.caption.fontSize}
+            fontSize={TEXT_VARIANTS.caption.fontSize * fontScale}
         >
             {text}
         </Text>
