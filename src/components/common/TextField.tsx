@@ -48,6 +48,7 @@ export function TextField({
                 style={[
                     styles.box,
                     { backgroundColor: palette[backgroundColor] },
+                    inputProps.readOnly && styles.readOnlyBox,
                     isFocused && styles.focusedBox,
                     isInvalid && styles.invalidBox,
                 ]}
@@ -92,6 +93,11 @@ const useStyles = defineStyles((palette) => ({
         borderWidth: 2,
         borderColor: 'transparent',
         borderRadius: RADIUS.input,
+    },
+    readOnlyBox: {
+        borderColor: palette.border,
+        borderStyle: 'dashed',
+        backgroundColor: 'transparent',
     },
     focusedBox: { borderColor: palette.accentText },
     invalidBox: { borderColor: palette.danger },

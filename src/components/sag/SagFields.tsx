@@ -61,7 +61,7 @@ function SagFieldRow({ form, names, isPrimary }: SagFieldRowProps): ReactElement
                             label={FIELD_LABELS[name]}
                             suffix={unit.symbol}
                             variant={isPrimary ? 'heading' : 'subheading'}
-                            backgroundColor={isPrimary && !isDerived ? 'surfaceRaised' : 'surface'}
+                            backgroundColor={isPrimary ? 'surfaceRaised' : 'surface'}
                             readOnly={isDerived}
                             value={isDerived ? formatInputText(value, unit) : form.texts[name]}
                             onChangeText={(text) => form.setText(name, text)}

@@ -17,7 +17,7 @@ interface SagResultCardProps extends SagPercentages {
 export function SagResultCard({ hasRear, ...percentages }: SagResultCardProps): ReactElement {
     return (
         <Card>
-            <View style={layoutStyles.wrappingRow}>
+            <View style={styles.percentages}>
                 <EndPercentage end="fork" sagPct={percentages.frontPct} />
                 {hasRear && <EndPercentage end="shock" sagPct={percentages.rearPct} />}
             </View>
@@ -48,7 +48,7 @@ function EndPercentage({ end, sagPct }: { end: BikeEnd; sagPct: number | null })
     // A nested text's line height applies to the whole line on Android.
     const { lineHeight } = TEXT_VARIANTS[variant];
     return (
-        <View style={styles.end}>
+        <View style={layoutStyles.fill}>
             <AppText variant="overline" color={END_COLORS[end]}>
                 {END_POSITIONS[end]}
             </AppText>
@@ -62,6 +62,4 @@ function EndPercentage({ end, sagPct }: { end: BikeEnd; sagPct: number | null })
     );
 }
 
-const styles = StyleSheet.create({
-    end: { minWidth: '46%', flexGrow: 1 },
-});
+const styles = StyleSheet.create({ percentages: { flexDirection: 'row' } });

@@ -33,7 +33,7 @@ export function SetupLinkSheet({
     return (
         <Sheet
             title="Measured with"
-            subtitle="The reading shows that setup’s pressures."
+            subtitle="Pick the setup that is on the bike."
             onClose={onClose}
         >
             {setups.length === 0 && (
