@@ -95,6 +95,12 @@ describe('stepper', () => {
         expect(screen.getByRole('radio', { name: 'Fork · check value' })).toBeOnTheScreen();
         expect(getButton('Save')).toBeDisabled();
     });
+
+    it('gives an invalid pressure as the reason for a disabled Save', async () => {
+        await openRunEditor();
+        await fillFields({ 'Fork pressure': '401' });
+        expect(screen.getByText('Check the marked value to save')).toBeOnTheScreen();
+    });
 });
 
 describe('wake lock', () => {

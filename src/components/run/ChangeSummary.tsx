@@ -33,7 +33,7 @@ export function ChangeSummary({
     baseline,
     changes,
 }: ChangeSummaryProps): ReactElement {
-    const { fields, values } = editor;
+    const { fields, values, invalidFields } = editor;
     const { previousRun, sessionInitialSetup } = position;
     const initialName =
         baseline && areSetupsEqual(fields, baseline, sessionInitialSetup)
@@ -43,6 +43,9 @@ export function ChangeSummary({
     const isOneChangeFromBaseline = hasSingleChange(fields, sessionInitialSetup, values);
 
     function describeChanges(): string {
+        if (invalidFields.length > 0) {
+            return 'Check the marked value to save';
+        }
         const [firstChange] = changes;
         if (!firstChange) {
             return `No change from ${previousName}`;
@@ -69,7 +72,7 @@ export function ChangeSummary({
             </View>
             {changes.some(({ field, from }) => from === null && !isTypedField(field)) && (
                 <AppText variant="caption" color="textMuted">
-                    Set by accident? Hold the count to clear it.
+                    Set by accident? Press and hold the number to clear it.
                 </AppText>
             )}
             {changes.length > 1 && <Banner tone="warning" message={MULTI_CHANGE_WARNING} />}
