@@ -96,7 +96,8 @@ export function ConditionEditorScreen({
                 />
                 <StepperList editor={editor} end={selectedEnd} baseline={baseline} />
                 <AppText variant="caption" color="textMuted" isCentered>
-                    Leave out what you don’t know. Hold a count to clear it.
+                    Leave out what you don’t know. Press and hold a click or token number to clear
+                    it.
                 </AppText>
                 <FormTextField
                     control={control}

@@ -94,7 +94,7 @@ export function RunEditorScreen({ route }: GarageScreenProps<'RunEditor'>): Reac
                 {isClosed && (
                     <Banner
                         icon="lock-outline"
-                        message="That session has closed. Your values are kept, and can start a new one."
+                        message="That session has closed. Save these values to start a new one."
                     />
                 )}
                 <StepperList

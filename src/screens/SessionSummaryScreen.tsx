@@ -24,9 +24,12 @@ export function SessionSummaryScreen({
     const { collections, session, condition, fields, runs } = view;
     const triedFields = getBracketedFields(fields, runs).reverse();
     const stats = [
-        { label: 'Runs', value: String(runs.length) },
+        { label: runs.length === 1 ? 'Run' : 'Runs', value: String(runs.length) },
         { label: 'Rated', value: String(countRatedRuns(runs)) },
-        { label: 'Settings tried', value: String(triedFields.length) },
+        {
+            label: triedFields.length === 1 ? 'Setting tried' : 'Settings tried',
+            value: String(triedFields.length),
+        },
     ];
     return (
         <ScreenLayout

@@ -9,6 +9,7 @@ import { DECIMAL_INPUT_PROPS } from '../common/AppTextInput';
 import { FieldError } from '../common/FieldError';
 import { FormTextField } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';
+import { LabeledControl } from '../common/LabeledControl';
 import { layoutStyles } from '../common/layoutStyles';
 import { SwitchRow } from '../common/SwitchRow';
 
@@ -59,22 +60,25 @@ export function AdjusterRow({
             </View>
             <FieldError message={maxClicksError?.message} />
             {!standardAdjuster && (
-                <View style={[layoutStyles.row, styles.nameRow]}>
-                    <FormTextField
-                        control={control}
-                        name={`${path}.label`}
-                        aria-label={`${END_LABELS[end]} adjuster ${index + 1} name`}
-                        placeholder="Name on the dial"
-                        returnKeyType="done"
-                        style={layoutStyles.fill}
-                    />
-                    <IconButton
-                        icon="delete-outline"
-                        label={`Remove ${end} ${label}`}
-                        color="textMuted"
-                        onPress={onRemove}
-                    />
-                </View>
+                <LabeledControl label="Adjuster name">
+                    <View style={[layoutStyles.row, styles.nameRow]}>
+                        <FormTextField
+                            control={control}
+                            name={`${path}.label`}
+                            aria-label={`${END_LABELS[end]} adjuster ${index + 1} name`}
+                            placeholder="As on the dial"
+
+                            returnKeyType="done"
+                            style={layoutStyles.fill}
+                        />
+                        <IconButton
+                            icon="delete-outline"
+                            label={`Remove ${end} ${label}`}
+                            color="textMuted"
+                            onPress={onRemove}
+                        />
+                    </View>
+                </LabeledControl>
             )}
         </View>
     );

@@ -31,7 +31,7 @@ export function FrameFields({ form }: { form: BikeForm }): ReactElement {
                 control={control}
                 name="name"
                 label="Name"
-                placeholder="What you call this bike"
+                placeholder="Your bike’s name"
                 autoCapitalize="words"
                 returnKeyType="done"
             />

@@ -54,7 +54,12 @@ export function Button({
             aria-busy={isBusy}
             disabled={isDisabled}
             onPress={onPress}
-            style={[styles.button, hasGradient && styles.glow, style]}
+            style={[
+                styles.button,
+                hasGradient && styles.glow,
+                isDisabled && variant === 'secondary' && styles.outline,
+                style,
+            ]}
         >
             {hasGradient && (
                 <LinearGradient
@@ -93,6 +98,7 @@ const useStyles = defineStyles((palette) => ({
         backgroundColor: palette.surfaceRaised,
     },
     glow: { backgroundColor: palette.accent, boxShadow: '0 6px 18px rgba(247, 162, 27, 0.24)' },
+    outline: { borderWidth: 1, borderColor: palette.border, backgroundColor: 'transparent' },
     gradient: { borderRadius: RADIUS.button },
     primaryLabel: {
         fontFamily: FONT_FAMILY.extraBold,

@@ -56,7 +56,7 @@ export const PlateList = memo(function PlateList({
                 <EmptyState
                     icon="search-off"
                     title="No plates found"
-                    message="Try another word, or look in every category."
+                    message="Try another word, or a plate number."
                 >
                     <TextButton label="Show all plates" onPress={onClearFilters} />
                 </EmptyState>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSaveRating } from '../../hooks/useSaveRating';
 import { RATING_KEYS, RATING_LABELS } from '../../models/ratings';
 import type { Run } from '../../models/run';
-import { SPACE, TOUCH_TARGET, useIsLargeText } from '../../theme';
+import { SPACE, TOUCH_TARGET } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
@@ -14,9 +14,8 @@ import { RatingScale } from './RatingScale';
 export function RatingsCard({ run }: { run: Run }): ReactElement {
     const { ratings } = run;
     const saveRating = useSaveRating(run.id);
-    const isLargeText = useIsLargeText();
     return (
-        <Card style={isLargeText ? styles.largeTextCard : styles.card}>
+        <Card style={styles.card}>
             <CardHeader title="Ratings" detail={ratings ? 'Saved as you tap' : 'Not rated'} />
             {RATING_KEYS.map((key) => {
                 const rating = ratings?.[key];
@@ -49,7 +48,6 @@ export function RatingsCard({ run }: { run: Run }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    card: { gap: 0 },
-    largeTextCard: { gap: SPACE.md },
+    card: { gap: SPACE.md },
     labelRow: { minHeight: TOUCH_TARGET.regular },
 });

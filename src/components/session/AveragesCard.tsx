@@ -58,5 +58,5 @@ const useStyles = defineStyles((palette) => ({
     rating: { gap: SPACE.xs },
     average: { minWidth: 28, textAlign: 'right' },
     track: { borderRadius: RADIUS.pill, backgroundColor: palette.surfaceRaised },
-    fill: { height: 6, borderRadius: RADIUS.pill, backgroundColor: palette.accent },
+    fill: { height: 6, borderRadius: RADIUS.pill, backgroundColor: palette.accentText },
 }));

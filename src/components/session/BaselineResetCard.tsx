@@ -36,7 +36,11 @@ export function BaselineResetCard({ view }: { view: SessionView }): ReactElement
                     <Divider />
                     <View style={[layoutStyles.spreadRow, styles.change]}>
                         <ChangeTag change={change} />
-                        <AppText variant="label">{describeChangeDirection(change)}</AppText>
+                        <AppText variant="label">
+                            {change.to === null
+                                ? 'Not set in the baseline'
+                                : describeChangeDirection(change)}
+                        </AppText>
                     </View>
                 </Fragment>
             ))}

@@ -9,7 +9,7 @@ const MAX_SEPARATED_SEGMENT_COUNT = 24;
 interface ClickTrackProps {
     field: SetupField;
     value: number | null;
-    /** Drawn as a taller segment. */
+    /** Drawn as a tick on its segment. */
     markedValue?: number | null;
 }
 
@@ -28,9 +28,10 @@ export function ClickTrack({ field, value, markedValue }: ClickTrackProps): Reac
                         styles.segment,
                         isSeparated && styles.rounded,
                         click <= (value ?? 0) && filledStyle,
-                        click === markedValue && styles.marker,
                     ]}
-                />
+                >
+                    {click === markedValue && <View style={styles.marker} />}
+                </View>
             ))}
         </View>
     );
@@ -39,7 +40,14 @@ export function ClickTrack({ field, value, markedValue }: ClickTrackProps): Reac
 const useStyles = defineStyles((palette) => ({
     track: { height: 11, flexDirection: 'row', alignItems: 'center' },
     separatedTrack: { gap: 2 },
-    segment: { flex: 1, height: 5, backgroundColor: palette.border },
+    segment: { flex: 1, height: 5, alignItems: 'center', backgroundColor: palette.border },
     rounded: { borderRadius: 2.5 },
-    marker: { height: 11, backgroundColor: palette.text },
+    marker: {
+        top: -3,
+        width: 6,
+        maxWidth: '100%',
+        height: 11,
+        borderRadius: 2.5,
+        backgroundColor: palette.text,
+    },
 }));

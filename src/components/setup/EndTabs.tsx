@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { SetupEditor } from '../../hooks/useSetupEditor';
 import { BIKE_ENDS, END_LABELS, type BikeEnd } from '../../models/component';
 import type { FieldChange } from '../../models/setupChanges';
+import { FontScaleLimitContext, LIMITED_FONT_SCALE } from '../../theme';
 import { formatCount, joinParts } from '../../utils/text';
 import { SegmentedControl } from '../common/SegmentedControl';
 
@@ -36,12 +37,14 @@ export function EndTabs({
         label: joinParts([END_LABELS[end], getStatus(end)]),
     }));
     return (
-        <SegmentedControl
-            label="End of the bike"
-            options={options}
-            value={selectedEnd}
-            onChange={onSelect}
-            hasEqualWidths
-        />
+        <FontScaleLimitContext value={LIMITED_FONT_SCALE}>
+            <SegmentedControl
+                label="End of the bike"
+                options={options}
+                value={selectedEnd}
+                onChange={onSelect}
+                hasEqualWidths
+            />
+        </FontScaleLimitContext>
     );
 }
