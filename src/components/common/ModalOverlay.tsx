@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { defineStyles } from '../../theme';
+import { DoubleTapOverlay } from './DoubleTapOverlay';
 
 export interface ModalOverlayProps {
     role: 'dialog' | 'alertdialog';
@@ -38,6 +39,7 @@ export function ModalOverlay({
                 style={[StyleSheet.absoluteFill, styles.backdrop]}
             />
             {children}
+            <DoubleTapOverlay />
         </View>
     );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { DoubleTapOverlay } from './DoubleTapOverlay';
 import { layoutStyles } from './layoutStyles';
 
 interface ModalUnderlayProps {
@@ -10,6 +11,10 @@ interface ModalUnderlayProps {
 
 /** Hides its children from screen readers while a ModalOverlay covers them. */
 export function ModalUnderlay({ isCovered, children, style }: ModalUnderlayProps): ReactElement {
+    const [wasCovered, setWasCovered] = useState(false);
+    if (isCovered && !wasCovered) {
+        setWasCovered(true);
+    }
     return (
         <View
             aria-hidden={isCovered}
@@ -19,6 +24,7 @@ export function ModalUnderlay({ isCovered, children, style }: ModalUnderlayProps
             style={[layoutStyles.fill, style]}
         >
             {children}
+            {wasCovered && !isCovered && <DoubleTapOverlay />}
         </View>
     );
 }

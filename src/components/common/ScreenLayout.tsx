@@ -2,6 +2,7 @@ import { createContext, useState, type ReactElement, type ReactNode } from 'reac
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusCount } from '../../hooks/useFocusCount';
 import {
     defineStyles,
     FontScaleLimitContext,
@@ -36,6 +37,7 @@ export function ScreenLayout({
 }: ScreenLayoutProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const focusCount = useFocusCount();
     const [footerHeight, setFooterHeight] = useState(0);
     const bottomInset = hasTabBar ? 0 : insets.bottom;
     return (
@@ -45,22 +47,26 @@ export function ScreenLayout({
                 style={{ paddingTop: insets.top, paddingBottom: bottomInset }}
             >
                 <FontScaleLimitContext value={LIMITED_FONT_SCALE}>{header}</FontScaleLimitContext>
-                <FooterHeightContext value={footer ? footerHeight : 0}>
-                    <View style={layoutStyles.fill}>{children}</View>
-                </FooterHeightContext>
-                {footer ? (
-                    <KeyboardStickyView offset={{ opened: bottomInset }}>
-                        <View
-                            style={styles.footer}
-                            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-                        >
-                            <FontScaleLimitContext value={LIMITED_FONT_SCALE}>
-                                {footer}
-                            </FontScaleLimitContext>
-                            <DoubleTapOverlay />
-                        </View>
-                    </KeyboardStickyView>
-                ) : null}
+                <View style={layoutStyles.fill}>
+                    <FooterHeightContext value={footer ? footerHeight : 0}>
+                        <View style={layoutStyles.fill}>{children}</View>
+                    </FooterHeightContext>
+                    {footer ? (
+                        <KeyboardStickyView offset={{ opened: bottomInset }}>
+                            <View
+                                style={styles.footer}
+                                onLayout={(event) =>
+                                    setFooterHeight(event.nativeEvent.layout.height)
+                                }
+                            >
+                                <FontScaleLimitContext value={LIMITED_FONT_SCALE}>
+                                    {footer}
+                                </FontScaleLimitContext>
+                            </View>
+                        </KeyboardStickyView>
+                    ) : null}
+                    {!hasTabBar && <DoubleTapOverlay key={focusCount} />}
+                </View>
             </ModalUnderlay>
             {sheet}
         </View>
