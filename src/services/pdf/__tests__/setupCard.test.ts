@@ -7,6 +7,7 @@ import { COIL_BIKE_SPEC, HARDTAIL_SPEC } from '../../../../dev/sample/sampleColl
 import { extractDocumentText } from '../../../../test/support/documentText';
 import { MAX_ADJUSTER_COUNT } from '../../../models/adjuster';
 import type { BikeSpec } from '../../../models/bike';
+import { saveBike } from '../../../models/operations/bikeOperations';
 import { updatePrefs } from '../../../models/operations/prefsOperations';
 import { createRange } from '../../../utils/arrays';
 import { createSetupCard } from '../setupCard';
@@ -36,6 +37,23 @@ describe('setup card of a baseline', () => {
     it('shows each adjuster with its click range', () => {
         const { builder, baselineId } = createTrailNotebook();
         expect(getCardText(builder, baselineId)).toContain('LSC Low-speed comp. 8 of 16');
+    });
+
+    it('gives a model that was entered after the setup as the current one', () => {
+        const builder = new NotebookBuilder(NOW);
+        const bikeId = builder.addBike({ name: 'Hardtail', shock: null });
+        builder.addCondition(bikeId, 'Mud', { pressureFront: 80 });
+        const fork = { ...HARDTAIL_SPEC.fork, model: 'Fox 38' };
+        builder.applyOperation(saveBike, {
+            ...HARDTAIL_SPEC,
+            notes: '',
+            fork,
+            bikeId,
+            shouldAddToTimeline: false,
+        });
+        expect(getCardText(builder, builder.collections.setups[0].id)).toContain(
+            'Fork Currently: Fox 38',
+        );
     });
 
     it('states that clicks count from closed', () => {

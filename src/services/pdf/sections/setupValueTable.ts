@@ -10,6 +10,7 @@ import {
 import { groupItems } from '../../../utils/arrays';
 import { clampNumber } from '../../../utils/decimal';
 import type { LengthUnit } from '../../../utils/length';
+import { joinParts } from '../../../utils/text';
 import { createDivider, createStack, createText, type LayoutNode } from '../layout/nodes';
 import { TEXT_STYLES } from '../layout/printTheme';
 import { createRow } from '../layout/rows';
@@ -85,11 +86,11 @@ function createRecordedHeading(
     setup: Setup,
     lengthUnit: LengthUnit,
 ): LayoutNode {
-    const model = getRecordedModel(setup, component.end) || component.model;
+    const model = getRecordedModel(setup, component.end);
     // A setup stores no travel or stroke, so only the component's current ones can be given.
     const detail = isModelReplaced(model, component.model)
         ? 'No longer fitted'
-        : `Currently: ${describeComponent(component, lengthUnit)}`;
+        : `Currently: ${joinParts([model === '' && component.model, describeComponent(component, lengthUnit)])}`;
     return createComponentHeading(component.end, model, detail);
 }
 
