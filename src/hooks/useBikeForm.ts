@@ -53,7 +53,7 @@ export function useBikeForm(editedBikeId?: string): BikeForm {
             resolver: zodResolver(schema),
             defaultValues: createBikeFormValues(initialSpec, lengthUnit),
         });
-    const { allowExit } = useDiscardGuard(formState.isDirty);
+    const { allowExitAfter } = useDiscardGuard(formState.isDirty);
 
     // An edit revalidates only its own field, but can resolve another adjuster's duplicate name.
     useEffect(() => {
@@ -69,8 +69,7 @@ export function useBikeForm(editedBikeId?: string): BikeForm {
 
     const { submitTask: saveBike } = useSubmit<[]>(
         handleSubmit(async (spec) => {
-            await actions.saveBike({ ...spec, bikeId, shouldAddToTimeline });
-            allowExit();
+            await allowExitAfter(actions.saveBike({ ...spec, bikeId, shouldAddToTimeline }));
             navigation.popTo('BikeDetail', { bikeId });
         }),
     );
@@ -94,8 +93,7 @@ export function useBikeForm(editedBikeId?: string): BikeForm {
             message: `${initialSpec.name} and everything recorded for it will be removed from this phone.`,
             details: describeBikeRecords(collections, bikeId),
             onDelete: async () => {
-                await actions.deleteBike(bikeId);
-                allowExit();
+                await allowExitAfter(actions.deleteBike(bikeId));
                 navigation.popToTop();
             },
         });

@@ -17,8 +17,10 @@ import { useSubmit } from './useSubmit';
 
 const conditionFormSchema = conditionSchema.pick({ name: true, notes: true });
 
+type ConditionFormValues = Pick<Condition, 'name' | 'notes'>;
+
 interface ConditionForm {
-    control: Control<Pick<Condition, 'name' | 'notes'>>;
+    control: Control<ConditionFormValues>;
     editor: SetupEditor;
     baseline: Setup | null;
     /** True while a session is waiting for a baseline that has no value yet. */
@@ -68,7 +70,7 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
 
     const { values } = editor;
     const hasInvalidValue = editor.invalidFields.length > 0;
-    const { allowExit } = useDiscardGuard(
+    const { allowExitAfter } = useDiscardGuard(
         formState.isDirty || hasInvalidValue || !areSetupsEqual(fields, initialValues, values),
     );
     const isBaselineMissing =
@@ -78,22 +80,30 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
     const canSave =
         Object.keys(formState.errors).length === 0 && !hasInvalidValue && !isBaselineMissing;
 
+    async function commitCondition(
+        formValues: ConditionFormValues,
+        sessionId: string | null,
+    ): Promise<void> {
+        await actions.saveCondition({
+            ...formValues,
+            conditionId,
+            bikeId,
+            values,
+            shouldAddToTimeline,
+        });
+        if (sessionId) {
+            await actions.startSession({ sessionId, conditionId });
+        }
+    }
+
     const { submitTask: saveCondition } = useSubmit<[]>(
         handleSubmit(async (formValues) => {
             if (!canSave) {
                 return;
             }
-            await actions.saveCondition({
-                ...formValues,
-                conditionId,
-                bikeId,
-                values,
-                shouldAddToTimeline,
-            });
-            allowExit();
-            if (shouldStartSession) {
-                const sessionId = generateId();
-                await actions.startSession({ sessionId, conditionId });
+            const sessionId = shouldStartSession ? generateId() : null;
+            await allowExitAfter(commitCondition(formValues, sessionId));
+            if (sessionId) {
                 navigation.replace('Session', { sessionId });
             } else {
                 navigation.goBack();
@@ -110,8 +120,7 @@ export function useConditionForm(params: GarageRoutes['ConditionEditor']): Condi
                 getConditionSessions(collections, conditionId),
             ),
             onDelete: async () => {
-                await actions.deleteCondition(conditionId);
-                allowExit();
+                await allowExitAfter(actions.deleteCondition(conditionId));
                 navigation.goBack();
             },
         });

@@ -52,15 +52,14 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
     const { submitTask: revertAutosave } = useSubmit(() =>
         initialEvent ? commitEvent(initialEvent) : actions.deleteEvent(eventId),
     );
-    const { allowExit } = useDiscardGuard(
+    const { allowExitAfter } = useDiscardGuard(
         formState.isDirty || photoEditor.hasPickedPhoto || isAutosaved,
         isAutosaved ? revertAutosave : undefined,
     );
 
     const { submitTask: saveEvent } = useSubmit<[]>(
         handleSubmit(async (spec) => {
-            await commitEvent(spec);
-            allowExit();
+            await allowExitAfter(commitEvent(spec));
             await photoEditor.attachPickedPhoto();
             // The rider may have gone back while the photo was being copied.
             if (navigation.isFocused()) {
@@ -74,8 +73,7 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
             title: 'Delete this event?',
             message: 'It will be removed from the timeline, with its description and photo.',
             onDelete: async () => {
-                await actions.deleteEvent(eventId);
-                allowExit();
+                await allowExitAfter(actions.deleteEvent(eventId));
                 navigation.goBack();
             },
         });

@@ -16,6 +16,7 @@ import { useSubmit } from './useSubmit';
 
 interface RunEditor extends Pick<RunEditorSource, 'lastChangedField' | 'position'> {
     editor: SetupEditor;
+    isDraftRestored: boolean;
     saveRun: () => void;
 }
 
@@ -34,9 +35,10 @@ export function useRunEditor(
         runId,
     );
     const { runDraft, setups } = collections;
-    const [initialValues] = useState(
-        !runId && runDraft?.sessionId === session.id ? runDraft.values : prefilledSetup,
+    const [restoredDraft] = useState(
+        !runId && runDraft?.sessionId === session.id ? runDraft : null,
     );
+    const [initialValues] = useState(restoredDraft?.values ?? prefilledSetup);
     const [draftChange] = getSetupDifferences(fields, prefilledSetup, initialValues);
     const editor = useSetupEditor({
         fields,
@@ -47,13 +49,16 @@ export function useRunEditor(
             position.sessionInitialSetup,
             ...runs.map(({ setupId }) => getRecord(setups, setupId)),
         ],
-        // Only a count that this run sets for the first time, so that a long press loses no value.
+        // Unsetting a value does not count as a change, so it would go unnoticed.
         canClearField: (fieldKey) => getFieldValue(position.previousSetup, fieldKey) === null,
     });
     const { values, invalidFields } = editor;
     const hasEdits = !areSetupsEqual(fields, prefilledSetup, values);
     const draft = useRunDraft({ sessionId: session.id, values, hasEdits, isEnabled: !runId });
-    const { allowExit } = useDiscardGuard(hasEdits || invalidFields.length > 0, draft.discardDraft);
+    const { allowExitAfter } = useDiscardGuard(
+        hasEdits || invalidFields.length > 0,
+        draft.discardDraft,
+    );
     const isOpen = session.state === 'open';
 
     function commitRun(sessionId: string): Promise<void> {
@@ -68,9 +73,8 @@ export function useRunEditor(
             return;
         }
         const sessionId = isOpen ? session.id : generateId();
-        await draft.suspendWrites(commitRun(sessionId));
+        await allowExitAfter(draft.suspendWrites(commitRun(sessionId)));
         haptics.playSuccess();
-        allowExit();
         if (runId && isOpen) {
             navigation.goBack();
         } else {
@@ -92,5 +96,11 @@ export function useRunEditor(
         });
     }
 
-    return { editor, lastChangedField: draftChange?.field ?? lastChangedField, position, saveRun };
+    return {
+        editor,
+        isDraftRestored: restoredDraft !== null,
+        lastChangedField: draftChange?.field ?? lastChangedField,
+        position,
+        saveRun,
+    };
 }

@@ -36,16 +36,15 @@ export function useSagForm(bikeId: string, suspension: Suspension): SagForm {
     const [setupId, setSetupId] = useState<string | null>(null);
 
     const result = evaluateSagForm(texts, { suspension, lengthUnit, isEyeToEye });
-    const { allowExit } = useDiscardGuard(!shallow(texts, initialTexts));
+    const { allowExitAfter } = useDiscardGuard(!shallow(texts, initialTexts));
 
     const { submitTask: saveReading } = useSubmit(async () => {
         if (!result.measurements) {
             return;
         }
-        await addSagReading({ ...result.measurements, bikeId, setupId });
+        await allowExitAfter(addSagReading({ ...result.measurements, bikeId, setupId }));
         haptics.playSuccess();
         showSuccessToast('Sag reading saved');
-        allowExit();
         navigation.goBack();
     });
 

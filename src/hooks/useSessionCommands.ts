@@ -38,7 +38,9 @@ export function useSessionCommands({ collections, session }: SessionView): Sessi
                 details: describeSessionRecords(collections, [session]),
                 onDelete: async () => {
                     await actions.deleteSession(session.id);
-                    navigation.goBack();
+                    if (navigation.isFocused()) {
+                        navigation.goBack();
+                    }
                 },
             }),
     };

@@ -7,7 +7,7 @@ import {
     stepFieldValue,
     type StepDirection,
 } from '../models/setupInput';
-import { formatInputText } from '../utils/quantity';
+import { formatInputText, rejectInput } from '../utils/quantity';
 
 interface TypedInput {
     text: string;
@@ -85,7 +85,10 @@ export function useSetupEditor({
                 ),
             clearValue: canClearField(key) ? () => updateField(key, () => null) : undefined,
             setText: (text) => {
-                const { value: parsedValue, error } = parseFieldInput(field, text, references);
+                const isMissing = text.trim() === '' && !canClearField(key);
+                const { value: parsedValue, error } = isMissing
+                    ? rejectInput(`Enter a number in ${unit.name}`)
+                    : parseFieldInput(field, text, references);
                 updateField(key, () => (error ? getFieldValue(initialValues, key) : parsedValue), {
                     text,
                     error,

@@ -8,6 +8,7 @@ import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { TextButton } from '../components/common/TextButton';
+import { TouchBlocker } from '../components/common/TouchBlocker';
 import { PhotoField } from '../components/photo/PhotoField';
 import { getComponentOptions } from '../components/timeline/componentOptions';
 import { DateField } from '../components/timeline/DateField';
@@ -80,6 +81,7 @@ export function EventFormScreen({ route }: GarageScreenProps<'EventForm'>): Reac
                     />
                 )}
             </ScrollContent>
+            {photoEditor.isSaving && <TouchBlocker />}
         </ScreenLayout>
     );
 }

@@ -23,7 +23,10 @@ const MAX_INITIAL_ROW_OFFSET = 180;
 
 export function RunEditorScreen({ route }: GarageScreenProps<'RunEditor'>): ReactElement {
     const view = useSession(route.params.sessionId);
-    const { editor, position, lastChangedField, saveRun } = useRunEditor(view, route.params.runId);
+    const { editor, isDraftRestored, position, lastChangedField, saveRun } = useRunEditor(
+        view,
+        route.params.runId,
+    );
     const [selectedEnd, setSelectedEnd] = useState(lastChangedField?.end ?? 'fork');
     const [isLoadSheetOpen, setIsLoadSheetOpen] = useState(false);
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -96,6 +99,9 @@ export function RunEditorScreen({ route }: GarageScreenProps<'RunEditor'>): Reac
                         icon="lock-outline"
                         message="That session has closed. Save these values to start a new one."
                     />
+                )}
+                {isDraftRestored && !isClosed && (
+                    <Banner icon="history" message="Continuing your unsaved run." />
                 )}
                 <StepperList
                     editor={editor}

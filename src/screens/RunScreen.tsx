@@ -35,10 +35,7 @@ export function RunScreen({ navigation, route }: GarageScreenProps<'Run'>): Reac
     const impressionForm = useImpressionForm(run);
     const photoEditor = useRunPhoto(run, impressionForm);
     const { matchesBaseline, requestPromotion } = usePromoteRun(collections, details);
-    const requestDelete = useDeleteRun(collections, run, () => {
-        impressionForm.allowExit();
-        navigation.goBack();
-    });
+    const requestDelete = useDeleteRun(collections, run, impressionForm);
 
     return (
         <ScreenLayout

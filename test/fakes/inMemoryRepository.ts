@@ -9,11 +9,15 @@ interface InMemoryRepository extends Repository {
     loadError: Error | null;
     /** While true, `commitChanges` and `deleteAllCollections` reject. */
     shouldFailWrites: boolean;
+    /** Keeps commits pending until the returned function is called. */
+    suspendCommits: () => () => void;
 }
 
 export function createInMemoryRepository(
     initialCollections: Partial<Collections> = {},
 ): InMemoryRepository {
+    let commitSuspension: Promise<void> | null = null;
+
     function assertWritable(): void {
         if (repository.shouldFailWrites) {
             throw new Error('Simulated repository write failure');
@@ -25,6 +29,11 @@ export function createInMemoryRepository(
         commitCount: 0,
         loadError: null,
         shouldFailWrites: false,
+        suspendCommits: () => {
+            let resumeCommits = () => {};
+            commitSuspension = new Promise((resolve) => (resumeCommits = resolve));
+            return resumeCommits;
+        },
         loadCollections: async () => {
             if (repository.loadError) {
                 throw repository.loadError;
@@ -32,6 +41,7 @@ export function createInMemoryRepository(
             return cloneThroughJson(repository.storedCollections);
         },
         commitChanges: async (changes) => {
+            await commitSuspension;
             assertWritable();
             repository.storedCollections = {
                 ...repository.storedCollections,

@@ -106,6 +106,12 @@ describe('backup import from Settings', () => {
         expect(queryButton('Trail 29')).toBeNull();
     });
 
+    it('confirms the restore in a toast', async () => {
+        await importFile(services, BACKUP_DOCUMENT);
+        await pressButtons('Replace my data');
+        expect(screen.getByText('Backup restored')).toBeOnTheScreen();
+    });
+
     it('shows progress while restoring', async () => {
         await startPendingRestore();
         expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 1, max: 1 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 import { endSession } from '../../src/models/operations/sessionOperations';
 import { createSessionFixture } from '../fixtures/trailBikeFixtures';
+import { setAppState } from '../support/deviceEvents';
 import {
     fillFields,
     getButton,
@@ -61,6 +62,13 @@ describe('run screen', () => {
         await fillFields({ Impression: 'Calmer hands' });
         await pressButtons('Save impression', 'Back');
         expect(screen.getByText('Calmer hands')).toBeOnTheScreen();
+    });
+
+    it('stores a typed impression on entering the background', async () => {
+        const services = await openNewestRun(createSessionFixture({}));
+        await fillFields({ Impression: 'Calmer hands' });
+        await setAppState('background');
+        expect(getStoredCollections(services).runs[0]?.impression).toBe('Calmer hands');
     });
 
     it('allows only ratings and promotion in a closed session', async () => {

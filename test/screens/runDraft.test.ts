@@ -43,6 +43,11 @@ describe('run draft', () => {
         expect(screen.getByLabelText('Fork LSC, 9 of 16')).toBeOnTheScreen();
     });
 
+    it('is named in the editor that restores it', async () => {
+        await openScreen(createDraftFixture(), 'Continue run');
+        expect(screen.getByText('Continuing your unsaved run.')).toBeOnTheScreen();
+    });
+
     it('reopens on the end that it changed', async () => {
         const services = await openRunEditor();
         await selectOption('Shock');

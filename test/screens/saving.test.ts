@@ -84,12 +84,10 @@ describe.each(FORMS)(
 describe('rating', () => {
     it('is selected only after its commit resolves', async () => {
         const services = await openSession(createSessionFixture({}));
-        let resolveCommit = () => {};
-        services.repository.commitChanges = () =>
-            new Promise((resolve) => (resolveCommit = resolve));
+        const resumeCommits = services.repository.suspendCommits();
         await selectOption('Overall 4 of 5');
         expect(screen.getByLabelText('Overall 4 of 5')).not.toBeChecked();
-        await act(async () => resolveCommit());
+        await act(async () => resumeCommits());
         expect(screen.getByLabelText('Overall 4 of 5')).toBeChecked();
     });
 
@@ -98,6 +96,37 @@ describe('rating', () => {
         services.repository.shouldFailWrites = true;
         await selectOption('Overall 4 of 5');
         expect(screen.getByLabelText('Overall 4 of 5')).not.toBeChecked();
+    });
+});
+
+describe('Back during a pending commit', () => {
+    it('keeps the Garage under the session of a saved run', async () => {
+        const services = await openRunEditor();
+        const resumeCommits = services.repository.suspendCommits();
+        await pressButtons('Save', 'Back');
+        await act(async () => resumeCommits());
+        await pressButtons('Back');
+        expect(screen.getByRole('heading', { name: 'Garage' })).toBeOnTheScreen();
+    });
+
+    it('does not offer to discard the edits that are being saved', async () => {
+        const services = await openRunEditor();
+        services.repository.suspendCommits();
+        await pressButtons('Increase fork LSC', 'Save', 'Back');
+        expect(queryButton('Discard')).not.toBeOnTheScreen();
+    });
+
+    it('closes only the screen of a deleted session', async () => {
+        const services = await openScreen(
+            createSessionFixture({}),
+            'Trail 29',
+            'New Session',
+            'Resume session',
+        );
+        const resumeCommits = services.repository.suspendCommits();
+        await pressButtons('Delete session', /^Delete$/, 'Back');
+        await act(async () => resumeCommits());
+        expect(getButton('Edit bike')).toBeOnTheScreen();
     });
 });
 

@@ -96,6 +96,13 @@ describe('stepper', () => {
         expect(getButton('Save')).toBeDisabled();
     });
 
+    it('rejects an empty pressure if the previous setup has one', async () => {
+        await openRunEditor();
+        await fillFields({ 'Fork pressure': '' });
+        expect(screen.getByText('Enter a number in psi')).toBeOnTheScreen();
+        expect(getButton('Save')).toBeDisabled();
+    });
+
     it('gives an invalid pressure as the reason for a disabled Save', async () => {
         await openRunEditor();
         await fillFields({ 'Fork pressure': '401' });
