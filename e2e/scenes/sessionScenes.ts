@@ -1,13 +1,28 @@
+import type { Page } from '@playwright/test';
 import { createLongContentCollections } from '../../test/fixtures/longContentCollections';
-import { fillFields, pressButtons, selectRuns } from '../support/preview';
+import { expectText, fillFields, pressButtons, selectRuns } from '../support/preview';
 import type { Scene } from '../support/scene';
-import { COIL_BIKE, createTimedOutDraftCollections, HARDTAIL, TRAIL_BIKE } from './sceneData';
+import {
+    COIL_BIKE,
+    createDraftCollections,
+    createTimedOutDraftCollections,
+    HARDTAIL,
+    TRAIL_BIKE,
+} from './sceneData';
+
+async function endOpenSession(page: Page) {
+    await pressButtons(page, /^Open session/, 'End session', 'End session');
+    await expectText(page, 'Session summary');
+}
 
 export const SESSION_SCENES: Scene[] = [
     { name: 'session', navigate: (page) => pressButtons(page, /^Open session/) },
     {
         name: 'session-empty',
-        navigate: (page) => pressButtons(page, HARDTAIL, 'New Session', /^Winter mud/),
+        navigate: async (page) => {
+            await pressButtons(page, HARDTAIL, 'New Session', /^Winter mud/);
+            await expectText(page, 'Ready for run 1');
+        },
     },
     {
         name: 'session-closed',
@@ -29,12 +44,12 @@ export const SESSION_SCENES: Scene[] = [
     },
     {
         name: 'session-summary',
-        navigate: (page) => pressButtons(page, /^Open session/, 'End session', 'End session'),
+        navigate: endOpenSession,
     },
     {
         name: 'session-summary-long',
         createCollections: createLongContentCollections,
-        navigate: (page) => pressButtons(page, /^Open session/, 'End session', 'End session'),
+        navigate: endOpenSession,
     },
     { name: 'session-list', navigate: (page) => pressButtons(page, TRAIL_BIKE, 'All sessions') },
     { name: 'run-editor', navigate: (page) => pressButtons(page, 'Add run', 'Decrease fork LSC') },
@@ -51,6 +66,11 @@ export const SESSION_SCENES: Scene[] = [
         },
     },
     { name: 'run-editor-load', navigate: (page) => pressButtons(page, 'Add run', 'Load values') },
+    {
+        name: 'run-editor-draft',
+        createCollections: createDraftCollections,
+        navigate: (page) => pressButtons(page, 'Continue run'),
+    },
     {
         name: 'run-editor-closed',
         createCollections: createTimedOutDraftCollections,

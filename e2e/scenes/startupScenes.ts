@@ -1,5 +1,5 @@
 import { EMPTY_COLLECTIONS } from '../../src/models/collections';
-import { pressButtons, seedDatabase } from '../support/preview';
+import { getButton, pressButtons, seedDatabase } from '../support/preview';
 import type { Scene } from '../support/scene';
 
 export const STARTUP_SCENES: Scene[] = [
@@ -17,6 +17,7 @@ export const STARTUP_SCENES: Scene[] = [
                 };
             });
             await pressButtons(page, 'Add run', 'Increase fork LSC', 'Save');
+            await getButton(page, 'Retry').waitFor();
         },
     },
 ];
