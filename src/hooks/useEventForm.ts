@@ -17,6 +17,7 @@ interface EventForm {
     control: Control<EventSpec>;
     photoEditor: PhotoEditor;
     canSave: boolean;
+    isSaving: boolean;
     saveEvent: () => void;
     requestDelete: () => void;
 }
@@ -57,7 +58,7 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
         isAutosaved ? revertAutosave : undefined,
     );
 
-    const { submitTask: saveEvent } = useSubmit<[]>(
+    const { submitTask: saveEvent, isSubmitting: isSaving } = useSubmit<[]>(
         handleSubmit(async (spec) => {
             await allowExitAfter(commitEvent(spec));
             await photoEditor.attachPickedPhoto();
@@ -79,5 +80,5 @@ export function useEventForm(params: GarageRoutes['EventForm']): EventForm {
         });
     }
 
-    return { control, photoEditor, canSave, saveEvent, requestDelete };
+    return { control, photoEditor, canSave, isSaving, saveEvent, requestDelete };
 }

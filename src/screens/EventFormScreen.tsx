@@ -20,7 +20,9 @@ import type { GarageScreenProps } from '../navigation/types';
 export function EventFormScreen({ route }: GarageScreenProps<'EventForm'>): ReactElement {
     const { bikeId, eventId } = route.params;
     const { collections, bike } = useBike(bikeId);
-    const { control, photoEditor, canSave, saveEvent, requestDelete } = useEventForm(route.params);
+    const { control, photoEditor, canSave, isSaving, saveEvent, requestDelete } = useEventForm(
+        route.params,
+    );
     return (
         <ScreenLayout
             header={
@@ -81,7 +83,7 @@ export function EventFormScreen({ route }: GarageScreenProps<'EventForm'>): Reac
                     />
                 )}
             </ScrollContent>
-            {photoEditor.isSaving && <TouchBlocker />}
+            {isSaving && <TouchBlocker />}
         </ScreenLayout>
     );
 }
