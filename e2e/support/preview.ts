@@ -60,20 +60,29 @@ export function getButton(page: Page, name: string | RegExp): Locator {
     return page.getByRole('button', { name, exact: true }).first();
 }
 
+/** Waits for DoubleTapOverlay first, because Playwright scrolls when it retries a blocked click. */
+async function clickControl(control: Locator) {
+    await control.waitFor();
+    await control
+        .page()
+        .waitForFunction(() => !document.querySelector('[data-testid=touch-blocker]'));
+    await control.click();
+}
+
 export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
     for (const name of names) {
-        await getButton(page, name).click();
+        await clickControl(getButton(page, name));
     }
 }
 
 export async function selectOption(page: Page, name: string | RegExp) {
-    await page.getByRole('radio', { name, exact: true }).first().click();
+    await clickControl(page.getByRole('radio', { name, exact: true }).first());
 }
 
 export async function fillFields(page: Page, textByLabel: Record<string, string>) {
     for (const [name, text] of Object.entries(textByLabel)) {
         const field = page.getByRole('textbox', { name, exact: true });
-        await field.click();
+        await clickControl(field);
         await field.fill(text);
     }
 }

@@ -3,5 +3,5 @@ import { StyleSheet, View } from 'react-native';
 
 /** An invisible view that covers its parent and receives its touches. */
 export function TouchBlocker(): ReactElement {
-    return <View collapsable={false} style={StyleSheet.absoluteFill} />;
+    return <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />;
 }
